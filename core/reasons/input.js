@@ -1,0 +1,15 @@
+export default {
+  required: 'Fill in this field.',
+  reasonRequired: 'Give a reason.',
+  textTooLong: 'Use at most %{max} characters.',
+  notANumber: '"%{value}" is not a number.',
+  ambiguousNumber: '"%{value}" can be read two ways. Type %{whole} or %{fractional}.',
+  numberTooLarge: 'This number is too large.',
+  tooManyDecimals: 'Use at most %{places} decimal places.',
+  mustBePositive: 'Enter a number above zero.',
+  mustNotBeNegative: 'This number cannot be negative.',
+  invalidRecord: 'The field "%{field}" is not valid: %{detail}',
+  unknownReference: 'The master data has no "%{id}" among its %{table}.',
+  notPermitted: 'Your role does not allow this.',
+  branchNotAllowed: 'You have no access to this branch.',
+};
