@@ -1,0 +1,30 @@
+import { shiftIdOf } from '../records/index.js';
+
+export const queueIdOf = (entity, entityId) => `${entity}:${entityId}`;
+
+/** The queue item for a record that was just written. `earlier` is the item that it replaces. */
+export const queueItemFor = (entity, record, { authorId, earlier }) => ({
+  id: queueIdOf(entity, record.id),
+  entity,
+  entityId: record.id,
+  shiftId: shiftIdOf(entity, record),
+  authorId,
+  status: 'pending',
+  attempts: 0,
+  // Whether some copy may have left the phone, by a request or in a file.
+  sent: earlier?.sent ?? false,
+});
+
+/** A record's state as people see it. Whether it has synced is known from the queue alone. */
+export function syncStateOf(store, entity, record) {
+  if (record.state === 'draft' || record.state === 'voided') return record.state;
+  const item = store.queueItem(queueIdOf(entity, record.id));
+  if (!item) return 'synced';
+  return item.status === 'refused' || item.status === 'conflict' ? 'syncError' : 'saved';
+}
+
+/** Whether the server is sure not to hold a record: it never left the phone, or was refused. */
+export function isOnlyHere(store, entity, record) {
+  const item = store.queueItem(queueIdOf(entity, record.id));
+  return Boolean(item) && (!item.sent || item.status === 'refused');
+}
