@@ -1,0 +1,116 @@
+import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
+import { fail } from '../errors.js';
+import { decimal, fixed, multiply, sum } from '../money.js';
+import { lineIdOf } from '../records/ids.js';
+import { checkCompanyRow, checkEmployee, checkMeter, checkRate } from '../shifts/checks.js';
+import { invoiceNames, reversalOf } from './invoice.js';
+import { withinTolerance } from './payments.js';
+import { priceByAmount, priceByQty } from './pricing.js';
+
+const FIGURES = ['qty', 'total', 'net', 'tax'];
+
+function checkFigures(invoice, places) {
+  const given = { qty: invoice.qty };
+  for (const field of ['total', 'net', 'tax']) given[field] = fixed(invoice[field], places);
+  const wrongIn = (expected) => FIGURES.find((field) => given[field] !== expected[field]);
+
+  const byQty = priceByQty(invoice.qty, invoice, places);
+  const field = wrongIn(byQty);
+  if (field && wrongIn(priceByAmount(given.total, invoice, places))) {
+    fail('wrongFigure', { field, given: given[field], expected: byQty[field] });
+  }
+  if (!invoice.reversesId && (decimal(given.qty).lte(0) || decimal(given.total).lte(0))) {
+    fail('saleTooSmall');
+  }
+  return given;
+}
+
+function checkPayment(payment, base, context) {
+  const { kind } = context.master.need('paymentMethods', payment.methodId);
+  const currency = checkCompanyRow('currencies', payment.currencyId, context);
+  checkRate(payment.rate, currency, context);
+  const amount = fixed(payment.amount, currency.decimals);
+  const baseAmount = multiply(amount, payment.rate, base.decimals);
+  if (fixed(payment.baseAmount, base.decimals) !== baseAmount) {
+    fail('wrongFigure', { field: 'baseAmount', given: payment.baseAmount, expected: baseAmount });
+  }
+  if (kind !== 'coupon') return { ...payment, kind, amount, baseAmount };
+
+  const faceValue = fixed(payment.faceValue ?? baseAmount, base.decimals);
+  if (decimal(faceValue).abs().lt(decimal(baseAmount).abs())) fail('couponOverdrawn');
+  return { ...payment, kind, amount, baseAmount, faceValue };
+}
+
+function checkPaymentsAddUp({ payments, total, customerId, reversesId }, base) {
+  if (payments.length === 0) fail('paymentRequired');
+  const paid = sum(payments, (payment) => payment.baseAmount);
+  if (!withinTolerance(paid.minus(total), base.decimals)) {
+    fail('paymentsDoNotAddUp', { paid: fixed(paid, base.decimals), total });
+  }
+  if (!customerId && payments.some(({ kind }) => kind === 'credit')) fail('customerRequired');
+
+  const change = payments.filter(({ amount }) => amount.startsWith('-'));
+  if (reversesId || change.length === 0) return;
+  const cash = payments.filter(({ kind }) => kind === 'cash');
+  const isBaseCash = ({ kind, currencyId }) => kind === 'cash' && currencyId === base.id;
+  if (!change.every(isBaseCash) || sum(cash, (payment) => payment.baseAmount).lt(0)) {
+    fail('changeWithoutCash');
+  }
+}
+
+const moneyMoved = (invoice) => ({
+  ...pick(invoice, ['shiftId', 'meterId', 'employeeId', 'customerId', 'unitPrice', ...FIGURES]),
+  payments: invoice.payments.map((payment) =>
+    pick(payment, ['kind', 'currencyId', 'amount', 'rate', 'faceValue']),
+  ),
+});
+
+function checkReversal(reversal, { original, ...context }) {
+  if (original.state !== 'saved' || original.reversesId) fail('notReversible');
+  if (!isEqual(moneyMoved(reversal), moneyMoved(reversalOf(original, context)))) {
+    fail('reversalDiffers', { number: original.number });
+  }
+}
+
+/**
+ * Recomputes a parsed invoice and gives it back complete.
+ * The context is `{ master, shift, stored }`, with the `original` of a reversal.
+ */
+export function checkInvoice(body, context) {
+  // It moves no money, and may have been voided for the very fault that a check would find.
+  if (body.state === 'voided') return body;
+
+  const { master, shift, stored, original } = context;
+  checkEmployee(body.employeeId, context);
+  checkMeter(body.meterId, context);
+  if (body.customerId) checkCompanyRow('customers', body.customerId, context);
+  const base = master.baseCurrencyOf(shift.branchId);
+  const earlier = stored ?? original;
+  const product = master.productOf(body.meterId);
+
+  const invoice = { ...body };
+  invoice.productId ??= earlier?.productId ?? product.id;
+  invoice.taxRate ??= earlier?.taxRate ?? product.taxRate;
+  invoice.names ??= earlier?.names ?? invoiceNames(master, shift, invoice);
+  Object.assign(invoice, checkFigures(invoice, base.decimals));
+  invoice.payments = body.payments.map((payment, index) => ({
+    id: lineIdOf(body.id, index),
+    ...checkPayment(payment, base, context),
+    invoiceId: body.id,
+  }));
+  checkPaymentsAddUp(invoice, base);
+  if (invoice.reversesId) checkReversal(invoice, context);
+  return invoice;
+}
+
+/** The ways in which a real sale differs from the master data as it stands now. */
+export function staleDataFlags(invoice, master) {
+  const product = master.need('products', invoice.productId);
+  const hasOldRate = ({ currencyId, rate }) => rate !== master.need('currencies', currencyId).rate;
+  return [
+    invoice.unitPrice !== product.price && 'oldPrice',
+    invoice.taxRate !== product.taxRate && 'oldTaxRate',
+    invoice.payments.some(hasOldRate) && 'oldRate',
+  ].filter(Boolean);
+}
