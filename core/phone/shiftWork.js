@@ -1,0 +1,26 @@
+import { fail } from '../errors.js';
+import { isOpen } from '../records/sheet.js';
+import { requireDuty } from '../roles.js';
+import { requireOpenYear } from '../shifts/calendar.js';
+import { masterOf } from './phone.js';
+
+/**
+ * Runs one write to a shift, after checking the user's duty, branch and fiscal year.
+ * `work` gets `{ tx, sheet, shift, master }`, and sees no other write until its own is done.
+ */
+export function workOnShift(phone, { shiftId, duty }, work) {
+  return phone.store.commit(async (tx) => {
+    const sheet = (await phone.store.loadSheet(shiftId)) ?? fail('recordNotOnPhone');
+    const master = masterOf(phone.store);
+    requireDuty(phone.user, duty, sheet.shift.branchId);
+    requireOpenYear(master, sheet.shift);
+    return work({ tx, sheet, shift: sheet.shift, master });
+  });
+}
+
+export const findIn = (records, id) =>
+  records.find((record) => record.id === id) ?? fail('recordNotOnPhone');
+
+export function requireOpenShift(shift) {
+  if (!isOpen(shift)) fail('shiftNotOpen');
+}
