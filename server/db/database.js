@@ -1,0 +1,55 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresDialect, SqliteDialect, sql } from 'kysely';
+import pg from 'pg';
+import { migrate } from './migrate.js';
+
+const WAIT_FOR_WRITER_MS = 30_000;
+const CONNECT_TIMEOUT_MS = 30_000;
+
+export const databaseFileIn = (dataDir) => join(dataDir, 'station.sqlite');
+
+/** The station's database, brought up to date: PostgreSQL if given its URL, else a SQLite file. */
+export function openDatabase({ dataDir, databaseUrl }) {
+  if (databaseUrl) return openPostgres(databaseUrl);
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  return openSqlite(new Sqlite(databaseFileIn(dataDir), { timeout: WAIT_FOR_WRITER_MS }));
+}
+
+export function openSqlite(connection) {
+  connection.pragma('journal_mode = WAL');
+  // WAL's default does not flush each commit, and a phone forgets what the server acknowledged.
+  connection.pragma('synchronous = FULL');
+  return connect(new SqliteDialect({ database: connection }), async (db) => {
+    // On SQLite, Kysely neither locks out other processes nor undoes a half-run migration.
+    await sql`begin immediate`.execute(db);
+    await migrate(db);
+    await sql`commit`.execute(db);
+  });
+}
+
+function openPostgres(connectionString) {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
+  // A lost connection fails its own query and is replaced. Unheard, it would end the process.
+  const ignore = () => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return connect(new PostgresDialect({ pool }), migrate);
+}
+
+async function connect(dialect, prepare) {
+  const db = new Kysely({ dialect });
+  try {
+    await prepare(db);
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
