@@ -1,0 +1,39 @@
+import { fail } from '../errors.js';
+import { shiftIdOf } from '../records/index.js';
+import { INDEX, shiftVolume, STATE, volumeOfValue } from './volume.js';
+
+const FIT_FOR_FILE_NAME = /^[\w-]{1,64}$/;
+
+/** Gathers a commit's changes by volume. `stored(entity, id)` finds a record as it is now. */
+export function beginTransaction(stored) {
+  const changes = new Map();
+
+  function change(volume, table, key, value) {
+    if (!changes.has(volume)) changes.set(volume, []);
+    changes.get(volume).push(value === undefined ? [table, key] : [table, key, value]);
+  }
+
+  function changeRecord(entity, record, value) {
+    const shiftId = shiftIdOf(entity, record);
+    if (!FIT_FOR_FILE_NAME.test(shiftId ?? '')) {
+      fail('invalidRecord', { field: 'shiftId', detail: 'expected a uuid' });
+    }
+    change(shiftVolume(shiftId), entity, record.id, value);
+    if (entity === 'shifts') change(INDEX, entity, record.id, value);
+  }
+
+  const tx = {
+    put(entity, record) {
+      // A record that moves to another shift leaves its old one, or it would count twice.
+      const earlier = stored(entity, record.id);
+      if (earlier && earlier.shiftId !== record.shiftId) changeRecord(entity, earlier);
+      changeRecord(entity, record, record);
+    },
+    remove: (entity, record) => changeRecord(entity, record),
+    enqueue: (item) => change(STATE, 'queue', item.id, item),
+    dequeue: (id) => change(STATE, 'queue', id),
+    set: (key, value) => change(volumeOfValue(key), 'values', key, value),
+  };
+
+  return { tx, changes };
+}
