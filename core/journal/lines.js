@@ -1,0 +1,41 @@
+import { decimal, fixed, isZero, plain } from '../money.js';
+
+// A line is `{ job, amount }`: the account by its job, and an amount in the base currency, debits
+// above zero. It may name an `employeeId`, `customerId` or `productId`. Cash names its
+// `currencyId`, with the `currencyAmount` in it, and sales give their litres as `qty`, signed
+// like the amount.
+
+const DIMENSIONS = ['job', 'employeeId', 'customerId', 'productId', 'currencyId'];
+const MEASURES = ['amount', 'currencyAmount', 'qty'];
+
+const keyOf = (line) => DIMENSIONS.map((dimension) => line[dimension]).join('\n');
+const measuresIn = (line) => MEASURES.filter((measure) => line[measure] !== undefined);
+const placesOf = (text) => text.split('.')[1]?.length ?? 0;
+
+// Each measure keeps the places that it came with, which are its currency's.
+function mapMeasures(line, valueOf) {
+  const mapped = { ...line };
+  for (const measure of measuresIn(line)) {
+    const value = valueOf(decimal(line[measure]), measure);
+    mapped[measure] = fixed(value, Math.max(placesOf(line[measure]), placesOf(plain(value))));
+  }
+  return mapped;
+}
+
+export const reversed = (line) => mapMeasures(line, (value) => value.neg());
+
+/** Adds up the lines of each account, and leaves out those that come to nothing. */
+export function mergeLines(lines) {
+  const merged = new Map();
+  for (const line of lines) {
+    const key = keyOf(line);
+    const earlier = merged.get(key);
+    merged.set(key, earlier ? mapMeasures(line, (value, name) => value.plus(earlier[name])) : line);
+  }
+  return [...merged.values()].filter((line) =>
+    measuresIn(line).some((name) => !isZero(line[name])),
+  );
+}
+
+/** The entry that brings what is `posted` for a source to what is `due`. Empty if they agree. */
+export const linesToPost = (due, posted) => mergeLines([...due, ...posted.map(reversed)]);

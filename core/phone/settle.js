@@ -1,0 +1,77 @@
+import { fail, failOnProblems } from '../errors.js';
+import { settlementIdOf } from '../records/ids.js';
+import { withoutBlanks } from '../records/index.js';
+import { sameContent } from '../records/revisions.js';
+import { reviewCount } from '../settlement/count.js';
+import { settlementFrom, settlementOf } from '../settlement/record.js';
+import { employeeIn, statementOf } from '../settlement/statement.js';
+import { hasAnythingToSettle } from '../settlement/status.js';
+import { parseReason } from '../text.js';
+import { newRecord, putAndQueue, revisedRecord, timeOn } from './phone.js';
+import { workOnShift } from './shiftWork.js';
+
+// Half-done counts are a value of the store and no record, so they neither sync nor conflict.
+const COUNTS = 'counts';
+
+function setCount(store, tx, shiftId, employeeId, form) {
+  const counts = { ...store.value(COUNTS), [settlementIdOf(shiftId, employeeId)]: form };
+  tx.set(COUNTS, withoutBlanks(counts));
+}
+
+const postedRevision = (sheet, employeeId) => settlementOf(sheet, employeeId)?.revision ?? 0;
+
+/** The form of a half-done count, unless a settlement from another phone has overtaken it. */
+export function keptCount(store, sheet, employeeId) {
+  const form = store.value(COUNTS)?.[settlementIdOf(sheet.shift.id, employeeId)];
+  return form?.baseRevision === postedRevision(sheet, employeeId) ? form : undefined;
+}
+
+/** Keeps a form as it is typed. Without a form, it drops the one that was kept. */
+export const keepCount = (phone, shiftId, employeeId, form) =>
+  workOnShift(phone, { shiftId, duty: 'supervise' }, ({ tx }) =>
+    setCount(phone.store, tx, shiftId, employeeId, form),
+  );
+
+function closeIfSettled(phone, { tx, sheet, shift }, statement, settledId) {
+  const isAwaited = (employee) =>
+    employee.employeeId !== settledId &&
+    hasAnythingToSettle(employee) &&
+    !settlementOf(sheet, employee.employeeId);
+  if (shift.state !== 'closing' || statement.employees.some(isAwaited)) return;
+  putAndQueue(phone, tx, 'shifts', { ...shift, state: 'closed' });
+}
+
+function nextRecord(phone, posted, content, form) {
+  if (!posted) {
+    return newRecord(phone, { ...content, postedAt: timeOn(phone), postedBy: phone.user.username });
+  }
+  const changes = { shortageOutcome: undefined, reason: undefined, ...content };
+  return revisedRecord(phone, posted, changes, parseReason(form.reason));
+}
+
+/**
+ * Posts a count, or with a `revisionForm` and its `reason`, revises the posted one.
+ * The shift is `closed` with its last settlement.
+ */
+export const postSettlement = (phone, shiftId, employeeId, form) =>
+  workOnShift(phone, { shiftId, duty: 'supervise' }, (work) => {
+    const { tx, sheet, shift, master } = work;
+    const statement = statementOf(sheet, master);
+    const employee = employeeIn(statement, employeeId) ?? fail('notInShift');
+    const { count, problems } = reviewCount(employee, form, { master, base: statement.base });
+    failOnProblems(problems);
+
+    const posted = settlementOf(sheet, employeeId);
+    const content = settlementFrom(employee, count, { id: posted?.id, master, shift, statement });
+    const isUnchanged = posted && sameContent(posted, content, ['postedBy', 'reason']);
+    if (form.baseRevision !== postedRevision(sheet, employeeId)) {
+      // A second tap finds its own work done.
+      return isUnchanged ? posted : fail('settledMeanwhile');
+    }
+    if (isUnchanged) fail('noChange');
+
+    setCount(phone.store, tx, shiftId, employeeId, undefined);
+    const record = putAndQueue(phone, tx, 'settlements', nextRecord(phone, posted, content, form));
+    closeIfSettled(phone, work, statement, employeeId);
+    return record;
+  });

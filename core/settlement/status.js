@@ -1,0 +1,62 @@
+import countBy from 'lodash/countBy.js';
+import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
+import { isZero } from '../money.js';
+import { isSold } from '../records/sheet.js';
+import { COUNTED_ENTITIES, countedRevisions, recordsBehind } from './counted.js';
+import { settlementOf } from './record.js';
+
+function kindOfChange(entity, record, wasCounted) {
+  if (entity === 'readings') return 'reading';
+  if (entity === 'movements') return 'movement';
+  if (wasCounted) return 'changedInvoice';
+  return record.reversesId ? 'reversal' : 'lateInvoice';
+}
+
+const litresIn = ({ lines }) =>
+  lines.filter(({ qty }) => !isZero(qty)).map((line) => pick(line, ['meterId', 'qty', 'testQty']));
+
+/** What has happened since a settlement counted the employee's records, as `{ kind, record }`. */
+export function changesSince(settlement, employee, { sheet, statement }) {
+  const countedAt = countedRevisions(settlement.counted);
+  const behind = recordsBehind(employee, statement);
+  const changes = COUNTED_ENTITIES.flatMap((entity) => {
+    const countsNow = new Set(behind[entity].map(({ id }) => id));
+    return sheet[entity]
+      .filter(
+        (one) => countedAt(entity, one) !== (countsNow.has(one.id) ? one.revision : undefined),
+      )
+      .map((record) => ({ kind: kindOfChange(entity, record, countedAt(entity, record)), record }));
+  });
+  // Where another phone's closing won a conflict, the litres changed and the revision did not.
+  const isReplaced = changes.length === 0 && !isEqual(litresIn(settlement), litresIn(employee));
+  return isReplaced ? [{ kind: 'reading' }] : changes;
+}
+
+export const hasAnythingToSettle = ({ lines, movements }) => lines.length + movements.length > 0;
+
+/**
+ * Where an employee stands: `{ state, settlement, changes }`. The state is `nothingToSettle`,
+ * `notStarted`, `counting`, `posted` or `needsRevision`.
+ */
+export function standingOf(employee, { sheet, statement, isCounting = false }) {
+  const settlement = settlementOf(sheet, employee.employeeId);
+  if (settlement) {
+    const changes = changesSince(settlement, employee, { sheet, statement });
+    return { state: changes.length > 0 ? 'needsRevision' : 'posted', settlement, changes };
+  }
+  if (!hasAnythingToSettle(employee)) return { state: 'nothingToSettle', changes: [] };
+  return { state: isCounting ? 'counting' : 'notStarted', changes: [] };
+}
+
+/** The other phones whose sales may not all be here: their sign-offs, with the count `missing`. */
+export function awaitedPhones({ signOffs, invoices }, ownDeviceCode) {
+  const here = countBy(invoices.filter(isSold), (invoice) => invoice.deviceCode);
+  return signOffs
+    .filter(({ deviceCode }) => deviceCode !== ownDeviceCode)
+    .map((signOff) => ({
+      ...signOff,
+      missing: Math.max(0, (signOff.count ?? 0) - (here[signOff.deviceCode] ?? 0)),
+    }))
+    .filter(({ state, missing }) => state === 'selling' || missing > 0);
+}
