@@ -1,6 +1,6 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
-import fastify from 'fastify';
+import fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { fail } from '#core/errors.js';
 import { guardRoutes } from './auth/guard.js';
@@ -9,6 +9,7 @@ import booksRoutes from './books/routes.js';
 import { currentCursor } from './db/commit.js';
 import deviceRoutes from './devices/routes.js';
 import { sendError } from './http/errors.js';
+import { logRequests } from './http/logging.js';
 import { publishOpenApi } from './http/openApi.js';
 import webApp from './http/webApp.js';
 import masterRoutes from './master/routes.js';
@@ -53,6 +54,7 @@ export function buildServer({ db, now = Date.now, webDir, allowedOrigins = [], .
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 120_000,
     frameworkErrors: sendError,
+    logController: new LogController({ disableRequestLogging: true }),
     ...options,
   });
   app.decorate('db', db).decorate('now', now);
@@ -68,11 +70,10 @@ export function buildServer({ db, now = Date.now, webDir, allowedOrigins = [], .
   });
   app.register(fastifyCompress, { encodings: ['br', 'gzip'] });
 
-  app.register(async (guarded) => {
-    guardRoutes(guarded);
-    await publishOpenApi(guarded);
-    for (const routes of ROUTES) guarded.register(routes);
-    if (webDir) guarded.register(webApp, { webDir });
-  });
+  logRequests(app);
+  guardRoutes(app);
+  publishOpenApi(app);
+  for (const routes of ROUTES) app.register(routes);
+  if (webDir) app.register(webApp, { webDir });
   return app;
 }

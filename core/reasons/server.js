@@ -6,7 +6,6 @@ export default {
   notFound: 'The server has nothing at this address.',
   badRequest: 'The server could not read the request: %{detail}',
   serverError: 'The server failed. Try again later.',
-  passwordLength: 'A password has %{min} to %{max} characters.',
-  unknownDevice: 'No phone has the code %{code}.',
-  databaseTooNew: 'This data was written by a newer version. Update fuel-station first.',
+  demoFails: 'The demo server is set to fail.',
+  demoRejects: 'The demo server is set to reject every record.',
 };

@@ -1,8 +1,7 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
-import { fail } from '#core/errors.js';
 
-export const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 
 // 16 MB a hash, so that a whole station signing in at once fits a small machine.
@@ -20,7 +19,7 @@ const NO_PASSWORD = written(COST, 'none', Buffer.alloc(KEY_BYTES));
 
 export async function hashPassword(password, cost = COST) {
   if (password.length < MIN_PASSWORD_LENGTH || password.length > MAX_PASSWORD_LENGTH) {
-    fail('passwordLength', { min: MIN_PASSWORD_LENGTH, max: MAX_PASSWORD_LENGTH });
+    throw new Error(`A password has ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`);
   }
   const salt = randomBytes(16).toString('hex');
   return written(cost, salt, await derive(password, salt, cost));

@@ -58,3 +58,6 @@ export const setPasswordHash = (trx, userId, passwordHash) =>
 
 export const revokeUser = (trx, userId, revokedAt) =>
   changeAccess(trx, userId, { passwordHash: null, revokedAt });
+
+export const hasUsers = async (db) =>
+  Boolean(await db.selectFrom('users').select('id').limit(1).executeTakeFirst());

@@ -1,7 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { Migrator } from 'kysely';
-import { fail } from '#core/errors.js';
 
 const FOLDER = new URL('./migrations/', import.meta.url);
 
@@ -18,7 +17,9 @@ export async function appliedMigrations(db) {
 
 export async function requireKnownMigrations(names) {
   const known = await getMigrations();
-  if (names.some((name) => !known[name])) fail('databaseTooNew');
+  if (names.some((name) => !known[name])) {
+    throw new Error('This data was written by a newer version. Update fuel-station first.');
+  }
 }
 
 export async function migrate(db) {

@@ -36,7 +36,7 @@ export async function admitDevice(trx, code, nowMs) {
 }
 
 export async function revokeDevice(trx, code, revokedAt) {
-  if (!(await findDevice(trx, code))) fail('unknownDevice', { code });
+  if (!(await findDevice(trx, code))) throw new Error(`No phone has the code ${code}.`);
   await trx.updateTable('devices').set({ revokedAt }).where('code', '=', code).execute();
   await trx.deleteFrom('tokens').where('deviceCode', '=', code).execute();
 }

@@ -12,6 +12,7 @@ const STATUS_BY_CODE = {
   requestTooLarge: 413,
   tooManySignIns: 429,
   serverError: 500,
+  demoFails: 503,
 };
 
 export const statusOf = (code) => STATUS_BY_CODE[code] ?? 422;

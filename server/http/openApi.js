@@ -15,8 +15,9 @@ function transform(described) {
 }
 
 /** Describes the routes registered after it, from their own schemas. */
-export async function publishOpenApi(app) {
-  await app.register(fastifySwagger, { openapi, transform });
+export function publishOpenApi(app) {
   const options = { config: { public: true }, schema: { summary: 'This document' } };
-  app.get('/openapi.json', options, async () => app.swagger());
+  app.register(fastifySwagger, { openapi, transform }).after(() => {
+    app.get('/openapi.json', options, async () => app.swagger());
+  });
 }
