@@ -15,6 +15,7 @@ import webApp from './http/webApp.js';
 import masterRoutes from './master/routes.js';
 import recordRoutes from './records/routes.js';
 import reportRoutes from './reports/routes.js';
+import { refuseLostHistory } from './sync/restore.js';
 import syncRoutes from './sync/routes.js';
 import { VERSION } from './version.js';
 
@@ -72,6 +73,7 @@ export function buildServer({ db, now = Date.now, webDir, allowedOrigins = [], .
 
   logRequests(app);
   guardRoutes(app);
+  app.addHook('preHandler', refuseLostHistory);
   publishOpenApi(app);
   for (const routes of ROUTES) app.register(routes);
   if (webDir) app.register(webApp, { webDir });

@@ -1,4 +1,5 @@
 import { shiftIdOf } from '../records/index.js';
+import { mayWrite } from '../roles.js';
 
 export const queueIdOf = (entity, entityId) => `${entity}:${entityId}`;
 
@@ -20,11 +21,26 @@ export function syncStateOf(store, entity, record) {
   if (record.state === 'draft' || record.state === 'voided') return record.state;
   const item = store.queueItem(queueIdOf(entity, record.id));
   if (!item) return 'synced';
-  return item.status === 'refused' || item.status === 'conflict' ? 'syncError' : 'saved';
+  return needsFix(item) ? 'syncError' : 'saved';
 }
 
 /** Whether the server is sure not to hold a record: it never left the phone, or was refused. */
 export function isOnlyHere(store, entity, record) {
   const item = store.queueItem(queueIdOf(entity, record.id));
   return Boolean(item) && (!item.sent || item.status === 'refused');
+}
+
+/** Whether an item stays where it is until a person picks a fix. */
+export const needsFix = ({ status }) => status === 'refused' || status === 'conflict';
+
+export const withStatus = (item, status, code, params = {}) => ({
+  ...item,
+  status,
+  lastError: { code, params },
+});
+
+/** The item for a record that was written elsewhere, or long ago, and that `user` passes on. */
+export function relayedItemFor(entity, record, user) {
+  const authorId = mayWrite(user, entity, record) ? user.id : record.authorId;
+  return { ...queueItemFor(entity, record, { authorId }), sent: true };
 }

@@ -1,0 +1,70 @@
+import { MASTER_TABLES } from '../master.js';
+import { mayEnterBranch } from '../roles.js';
+import { timestamp } from '../time.js';
+
+const REFRESH_EVERY_MS = 15 * 60_000;
+
+/** Users who see the same branches share their cursors. */
+export const scopeOf = (user) =>
+  user.role === 'admin' ? 'all' : JSON.stringify([...user.allowedBranchIds].sort());
+
+/** Whether a full reply for this user would list a row, if the server still had it. */
+function wouldList(reply, user, table, row) {
+  const lists = (parents, id) => reply[parents].some((parent) => parent.id === id);
+  if (user.role === 'admin' || table === 'paymentMethods') return true;
+  if (table === 'branches') return mayEnterBranch(user, row.id);
+  return (
+    lists('companies', row.companyId) ||
+    lists('branches', row.branchId) ||
+    lists('points', row.pointId)
+  );
+}
+
+// A removed row is only marked, because old records name it. Other users' rows are left alone.
+function mergeTable(table, held = [], reply, user) {
+  const gone = reply.full ? held.filter((row) => wouldList(reply, user, table, row)) : [];
+  const removed = [...gone, ...(reply.removed?.[table] ?? [])];
+  const changed = [...removed.map((row) => ({ ...row, removed: true })), ...reply[table]];
+  if (changed.length === 0) return held;
+  return [...new Map([...held, ...changed].map((row) => [row.id, row])).values()];
+}
+
+// Cursors mean nothing once the tables themselves were lost to damage.
+const cursorsIn = (store) => store.value('master') && store.value('syncMasterCursors');
+
+export function isMasterDue({ store, now }, user) {
+  const age = Math.abs(now() - Date.parse(store.value('masterRefreshedAt')));
+  return !(cursorsIn(store)?.[scopeOf(user)] && age < REFRESH_EVERY_MS);
+}
+
+/** Fetches what has changed in the master data since this phone last asked for these branches. */
+export async function refreshMaster({ store, api, now }, { user, token }) {
+  const scope = scopeOf(user);
+  const before = cursorsIn(store);
+  const reply = await api.master({ token }, before?.[scope]);
+
+  const wasOvertaken = await store.commit((tx) => {
+    if (cursorsIn(store) !== before) return true;
+    const held = store.value('master') ?? {};
+    const tables = MASTER_TABLES.map((name) => [name, mergeTable(name, held[name], reply, user)]);
+    if (tables.some(([name, rows]) => rows !== held[name])) {
+      tx.set('master', Object.fromEntries(tables));
+    }
+    tx.set('syncMasterCursors', { ...before, [scope]: reply.cursor });
+    tx.set('masterRefreshedAt', timestamp(now()));
+    return false;
+  });
+  // Of two replies that crossed, there is no telling which is newer.
+  if (wasOvertaken) await refreshMaster({ store, api, now }, { user, token });
+}
+
+const isOnCredit = ({ entity, record }) =>
+  entity === 'invoices' && record.payments.some(({ kind }) => kind === 'credit');
+
+/**
+ * The credit warning adds the queue to the customer's balance. So the balances are fetched
+ * before a credit sale that the server holds leaves the queue, and no sale is ever in neither.
+ */
+export async function coverCredit(link, session, entries) {
+  if (entries.some(isOnCredit)) await refreshMaster(link, session);
+}

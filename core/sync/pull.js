@@ -1,0 +1,104 @@
+import difference from 'lodash/difference.js';
+import groupBy from 'lodash/groupBy.js';
+import union from 'lodash/union.js';
+import { shiftIdOf } from '../records/index.js';
+import { mayEnterBranch } from '../roles.js';
+import { timestamp } from '../time.js';
+import { entriesOf, fingerprintOf } from './entries.js';
+import { coverCredit, scopeOf } from './masterData.js';
+import { lostItemFor, takeServerCopy } from './merge.js';
+import { queueIdOf } from './queue.js';
+
+// For each set of branches the phone keeps `{ after, toCompare }`: its place in the server's feed,
+// and the shifts that it has yet to compare whole with the server's.
+
+export const MAX_COMPARED_SHIFTS = 20;
+const IDLE_STAMP_MS = 60_000;
+
+const placeOf = (store, user) => store.value('syncPlaces')?.[scopeOf(user)];
+
+function keepPlace({ store, now }, tx, user, place, cursor) {
+  tx.set('syncPlaces', { ...store.value('syncPlaces'), [scopeOf(user)]: place });
+  tx.set('syncSeen', cursor);
+  tx.set('lastSyncAt', timestamp(now()));
+}
+
+/** With no place in the feed, the next pull compares every shift and resends what is missing. */
+export const startOver = (store) =>
+  store.commit((tx) => {
+    tx.set('syncPlaces', undefined);
+    tx.set('syncSeen', undefined);
+    tx.set('syncMasterCursors', undefined);
+  });
+
+async function takeEntries(merging, shiftId, entries) {
+  await merging.store.loadSheet(shiftId);
+  for (const entry of entries) takeServerCopy(merging, entry);
+}
+
+async function queueLost({ store, tx, user }, shiftId, serverEntries) {
+  const sheet = await store.loadSheet(shiftId);
+  const onServer = new Set(serverEntries.map(({ entity, record }) => queueIdOf(entity, record.id)));
+  for (const { entity, record } of sheet ? entriesOf(sheet) : []) {
+    const id = queueIdOf(entity, record.id);
+    if (!onServer.has(id) && !store.queueItem(id)) tx.enqueue(lostItemFor(entity, record, user));
+  }
+}
+
+async function compareShifts(link, session, caller, place) {
+  const { store, api } = link;
+  const { user } = session;
+  const asked = place.toCompare.slice(0, MAX_COMPARED_SHIFTS);
+  const fingerprints = [];
+  for (const id of asked) {
+    const sheet = await store.readSheet(id);
+    fingerprints.push({ id, fingerprint: sheet && fingerprintOf(sheet) });
+  }
+  const { cursor, sheets, missing, postponed } = await api.sheets(caller, fingerprints);
+  await coverCredit(link, session, sheets.flatMap(entriesOf));
+
+  const toCompare = difference(place.toCompare, difference(asked, postponed));
+  await store.commit(async (tx) => {
+    const merging = { store, tx, user };
+    for (const sheet of sheets) {
+      const entries = entriesOf(sheet);
+      await queueLost(merging, sheet.shift.id, entries);
+      await takeEntries(merging, sheet.shift.id, entries);
+    }
+    for (const id of missing) await queueLost(merging, id, []);
+    keepPlace(link, tx, user, { ...place, toCompare }, cursor);
+  });
+  return { shiftIds: sheets.map(({ shift }) => shift.id), more: true };
+}
+
+async function followFeed(link, session, caller, after) {
+  const { store, api, now } = link;
+  const { user } = session;
+  const { cursor, position, entries, shiftIds = [], more } = await api.changes(caller, after);
+  const isStamped = Math.abs(now() - Date.parse(store.value('lastSyncAt'))) < IDLE_STAMP_MS;
+  if (after && entries.length === 0 && isStamped) return { shiftIds, more: false };
+  await coverCredit(link, session, entries);
+
+  return store.commit(async (tx) => {
+    const held = store.shifts().filter(({ branchId }) => mayEnterBranch(user, branchId));
+    const heldIds = held.map(({ id }) => id);
+    const byShift = groupBy(entries, ({ entity, record }) => shiftIdOf(entity, record));
+    // A few records of a shift would give wrong totals, so an unknown shift is taken whole.
+    const unknown = difference(Object.keys(byShift), heldIds);
+    const known = difference(Object.keys(byShift), unknown);
+    for (const id of known) await takeEntries({ store, tx, user }, id, byShift[id]);
+
+    const toCompare = after ? unknown : union(shiftIds, heldIds);
+    keepPlace(link, tx, user, { after: position, toCompare }, cursor);
+    return { shiftIds: known, more: more || toCompare.length > 0 };
+  });
+}
+
+/** Makes one request for other phones' work. Gives `{ shiftIds, more }`: what changed, and if more may. */
+export function pullOnce(link, session) {
+  const caller = { token: session.token, seen: link.store.value('syncSeen') };
+  const place = placeOf(link.store, session.user);
+  return place?.toCompare.length > 0
+    ? compareShifts(link, session, caller, place)
+    : followFeed(link, session, caller, place?.after);
+}
