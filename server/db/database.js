@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect, sql } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 import { migrate } from './migrate.js';
 
 const WAIT_FOR_WRITER_MS = 30_000;
@@ -22,7 +23,6 @@ export function openSqlite(connection) {
   // WAL's default does not flush each commit, and a phone forgets what the server acknowledged.
   connection.pragma('synchronous = FULL');
   return connect(new SqliteDialect({ database: connection }), async (db) => {
-    // On SQLite, Kysely neither locks out other processes nor undoes a half-run migration.
     await sql`begin immediate`.execute(db);
     await migrate(db);
     await sql`commit`.execute(db);
@@ -40,13 +40,19 @@ function openPostgres(connectionString) {
   // A lost connection fails its own query and is replaced. Unheard, it would end the process.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return connect(new PostgresDialect({ pool }), migrate);
+  return connect(new PostgresDialect({ pool, cursor: Cursor }), (db) =>
+    db.transaction().execute(async (trx) => {
+      await sql`select pg_advisory_xact_lock(hashtext(current_schema()))`.execute(trx);
+      await migrate(trx);
+    }),
+  );
 }
 
-async function connect(dialect, prepare) {
+/** `migrateAlone` holds off other processes that start at the same moment. */
+async function connect(dialect, migrateAlone) {
   const db = new Kysely({ dialect });
   try {
-    await prepare(db);
+    await migrateAlone(db);
     return db;
   } catch (error) {
     await db.destroy();

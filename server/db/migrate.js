@@ -1,35 +1,36 @@
-import { readdir } from 'node:fs/promises';
+import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
-import { Migrator } from 'kysely';
+import difference from 'lodash/difference.js';
 
 const FOLDER = new URL('./migrations/', import.meta.url);
 
-async function getMigrations() {
-  const files = await readdir(FOLDER);
-  const load = async (file) => [basename(file, '.js'), await import(new URL(file, FOLDER))];
-  return Object.fromEntries(await Promise.all(files.map(load)));
-}
+export const MIGRATIONS = readdirSync(FOLDER)
+  .map((file) => basename(file, '.js'))
+  .sort();
 
-export async function appliedMigrations(db) {
-  const rows = await db.selectFrom('kysely_migration').select('name').orderBy('name').execute();
-  return rows.map(({ name }) => name);
-}
-
-export async function requireKnownMigrations(names) {
-  const known = await getMigrations();
-  if (names.some((name) => !known[name])) {
+function requireKnown(names) {
+  if (difference(names, MIGRATIONS).length > 0) {
     throw new Error('This data was written by a newer version. Update fuel-station first.');
   }
 }
 
-export async function migrate(db) {
-  const migrator = new Migrator({
-    db,
-    provider: { getMigrations },
-    allowUnorderedMigrations: true,
-  });
-  const { error } = await migrator.migrateToLatest();
-  if (!error) return;
-  await requireKnownMigrations(await appliedMigrations(db).catch(() => []));
-  throw error;
+/**
+ * Runs those of the named migrations that have not run yet, inside the caller's transaction.
+ * Kysely's own migrator cannot join one, and a restore must be all or nothing.
+ */
+export async function migrate(trx, names = MIGRATIONS) {
+  await trx.schema
+    .createTable('migrations')
+    .ifNotExists()
+    .addColumn('name', 'text', (column) => column.primaryKey())
+    .execute();
+  const applied = (await trx.selectFrom('migrations').select('name').execute()).map(
+    ({ name }) => name,
+  );
+  requireKnown([...applied, ...names]);
+  for (const name of difference(names, applied)) {
+    const { up } = await import(new URL(`${name}.js`, FOLDER));
+    await up(trx);
+    await trx.insertInto('migrations').values({ name }).execute();
+  }
 }
