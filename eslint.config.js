@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
-const TESTS = ['**/*.test.js', '**/testing/**'];
+const TESTS = ['**/*.test.js', '**/*.services.js', '**/testing/**'];
 const APP_CODE = ['**/app/**', '@fuel-station/app'];
 const SERVER_CODE = ['**/server/**'];
 const NODE = { regex: `^(node:|(${builtinModules.join('|')})$)` };

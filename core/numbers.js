@@ -7,7 +7,6 @@ const MAX_TYPED_LENGTH = 40;
 const EASTERN_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const DIRECTION_MARK = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 const GROUP_ONLY_MARK = /[\s\u066C'\u2019]/g;
-const ARABIC_DECIMAL_MARK = '\u066B';
 const SHAPE = /^([-+]?)([\d.,_\u066B]*\d[.,\u066B]?)$/;
 const WHOLE = /^(?:\d*|[1-9]\d{0,2}([.,_])\d{3}(?:\1\d{3})*)$/;
 
@@ -25,16 +24,19 @@ function withFraction(digits) {
   return { mark, value: `${ungrouped(whole)}.${fraction || '0'}` };
 }
 
+const inPlaces = (value, places) =>
+  value.eq(fixed(value, places)) ? fixed(value, places) : fail('tooManyDecimals', { places });
+
 function magnitudeOf(digits, places, typed) {
   const whole = ungrouped(digits);
   const fractional = withFraction(digits);
   if (!fractional) return whole ?? fail('notANumber', { value: typed });
-  if (whole === null || ['.', ARABIC_DECIMAL_MARK].includes(fractional.mark)) {
-    return fractional.value;
-  }
-  // Only "1,250" is left: a thousand, unless the field also takes three decimals.
-  if (places < 3) return whole;
-  return fail('ambiguousNumber', { value: typed, whole, fractional: fractional.value });
+  if (whole === null) return fractional.value;
+  // Only "1.250" and "1,250" are left. Each has its usual meaning where the field bears that out.
+  if (fractional.mark === '.' && places >= 3) return fractional.value;
+  if (fractional.mark === ',' && places < 3) return whole;
+  const other = inPlaces(decimal(fractional.value), places);
+  return fail('ambiguousNumber', { value: typed, whole, fractional: other });
 }
 
 /** Reads a number as people type it, and gives it with exactly `places` decimals. */
@@ -52,6 +54,5 @@ export function parseNumber(text, { places, signed = false, positive = false }) 
   if (magnitude.gte(`1e${MAX_WHOLE_DIGITS}`)) fail('numberTooLarge');
   if (positive && value.lte(0)) fail('mustBePositive');
   if (!signed && value.lt(0)) fail('mustNotBeNegative');
-  if (!value.eq(fixed(value, places))) fail('tooManyDecimals', { places });
-  return fixed(value, places);
+  return inPlaces(value, places);
 }

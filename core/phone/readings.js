@@ -77,25 +77,31 @@ async function readingsFrom(store, sheet, reading) {
   return readings;
 }
 
-/**
- * Revises a reading's `opening`, `closing`, `testQty` or `employeeId`, with a `reason`.
- * A corrected closing carries into the next opening, in this shift or a later one.
- */
+/** Moves the opening that follows `reading`, in this shift or a later one, to its new closing. */
+export async function carryIntoLater(
+  phone,
+  { tx, sheet, shift, master },
+  reading,
+  closing,
+  reason,
+) {
+  const later = await readingsFrom(phone.store, sheet, reading);
+  for (const carried of carryClosing(reading, closing, later)) {
+    const next = revisedRecord(phone, carried.reading, carried.changes, reason);
+    const problems = {};
+    checkField(problems, 'closing', () => {
+      if (!isRunning(next)) checkClosing(next, master.need('branches', shift.branchId));
+    });
+    if (problems.closing) failOnProblems({ closing: { code: 'passesNextClosing', params: {} } });
+    putAndQueue(phone, tx, 'readings', next);
+  }
+}
+
+/** Revises a reading's `opening`, `closing`, `testQty` or `employeeId`, with a `reason`. */
 export const correctReading = (phone, shiftId, { readingId, ...typed }) =>
   workOnShift(phone, { shiftId, duty: 'supervise' }, async (work) => {
-    const { tx, sheet, shift, master } = work;
-    const reading = findIn(sheet.readings, readingId);
+    const reading = findIn(work.sheet.readings, readingId);
     const { changes, reason } = readCorrection(reading, typed, work);
-    const later = await readingsFrom(phone.store, sheet, reading);
-
-    for (const carried of carryClosing(reading, changes.closing, later)) {
-      const next = revisedRecord(phone, carried.reading, carried.changes, reason);
-      const problems = {};
-      checkField(problems, 'closing', () => {
-        if (!isRunning(next)) checkClosing(next, master.need('branches', shift.branchId));
-      });
-      if (problems.closing) failOnProblems({ closing: { code: 'passesNextClosing', params: {} } });
-      putAndQueue(phone, tx, 'readings', next);
-    }
-    return putAndQueue(phone, tx, 'readings', revisedRecord(phone, reading, changes, reason));
+    await carryIntoLater(phone, work, reading, changes.closing, reason);
+    return putAndQueue(phone, work.tx, 'readings', revisedRecord(phone, reading, changes, reason));
   });

@@ -10,6 +10,7 @@ const NOT_CONTENT = [
   'deviceCode',
   'postOn',
   'postedAt',
+  'postedBy',
   'flags',
   'printedCount',
 ];
