@@ -1,1 +1,30 @@
-export default {};
+export default {
+  booksUnreachable: 'The accounting system does not answer (%{detail}).',
+  booksSignInRefused: 'The accounting system refused the link’s username or password.',
+  booksChanged: 'Another server was posting the same entries. They will be checked again.',
+  booksRefused: 'The accounting system refused: %{detail}',
+  booksAhead:
+    'The books hold another version of this record, from before the server was restored. If no phone resends it within a day, the difference is posted.',
+  booksLackAccount: 'The books have no open account %{code}.',
+  booksLackParty: 'The books have no customer or employee with the code "%{code}".',
+  booksLackCurrency: 'The books have no currency %{code}.',
+  booksLackPeriod: 'The books have no open period for %{date}.',
+  booksLackRate: 'The books have no rate for the base currency, %{code}.',
+  booksLackJournal: 'The books have no journal with the code "%{code}".',
+  booksLackCompany: 'Make this company the current company of the link’s user in the books.',
+  booksLackRow: 'The books have no "%{key}" among their %{table}.',
+  booksRowUnusable: '"%{key}" among the books’ %{table} cannot be used: %{detail}',
+  booksTaxNotPercent: 'The product "%{code}" has a tax that is not a percentage.',
+  booksOtherCurrency: 'The books are kept in %{theirs}, and this company in %{ours}.',
+  booksAccountTwice: 'The books have more than one account %{code}.',
+  booksAccountByParty: 'Account %{code} must not require a party.',
+  booksAccountNotByParty: 'Account %{code} must require a party.',
+  booksAccountNotReceivable: 'Account %{code} must be of a receivable type.',
+  booksNotLinked: 'This company is not linked to an accounting system.',
+  booksLinked:
+    'This company’s entries go to its linked accounting system. A batch would double them.',
+  ownedByBooks: 'This company’s %{table} come from its accounting system. Change them there.',
+  batchUnknown: 'This database holds no batch %{number} to write again.',
+  batchFileUnreadable:
+    'The database does not know the batch %{file}, and cannot read it. Put the file back as it was exported.',
+};

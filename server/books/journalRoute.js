@@ -1,0 +1,86 @@
+import { Readable } from 'node:stream';
+import { z } from 'zod';
+import { fail } from '#core/errors.js';
+import * as field from '#core/records/fields.js';
+import { mayEnterBranch } from '#core/roles.js';
+import { currentCursor, isKnownCursor } from '../db/commit.js';
+import { currentMaster } from '../master/current.js';
+import { baseCurrencyOf } from './entries.js';
+import { csvJournal } from './export/csv.js';
+import { hledgerJournal } from './export/hledger.js';
+import { jsonJournal } from './export/json.js';
+import { journalOf, journalPages, lastPosition } from './journal.js';
+
+const FORMATS = {
+  json: { type: 'application/json', write: jsonJournal },
+  csv: { type: 'text/csv', write: csvJournal },
+  hledger: { type: 'text/plain', write: hledgerJournal },
+};
+
+// A position in the journal, and a commit by which to notice that the server was restored since.
+const CURSOR = /^(\d{1,15})-(.{1,100})$/;
+
+const schema = {
+  summary: 'A company’s journal entries in the user’s branches, in the order they were made',
+  querystring: z.object({
+    companyId: field.code,
+    branchId: field.code.optional(),
+    from: field.date.optional(),
+    to: field.date.optional(),
+    format: z.enum(Object.keys(FORMATS)).default('json'),
+    cursor: z.string().regex(CURSOR, 'expected the cursor of an earlier answer').optional(),
+    limit: z.coerce.number().int().min(1).optional(),
+  }),
+};
+
+function readableBranches(master, user, { companyId, branchId }) {
+  const ids = master.tables.branches
+    .filter((branch) => branch.companyId === companyId && mayEnterBranch(user, branch.id))
+    .map(({ id }) => id)
+    .filter((id) => !branchId || id === branchId);
+  return ids.length > 0 ? ids : fail('branchNotAllowed');
+}
+
+async function positionAt(db, cursor) {
+  const [, position, commitCursor] = CURSOR.exec(cursor);
+  return (await isKnownCursor(db, commitCursor)) ? Number(position) : fail('serverRestored');
+}
+
+/** Where the answer ends is settled first, so that its cursor can go ahead of the entries. */
+async function spanOf(db, filters, { cursor, limit }) {
+  const after = cursor ? await positionAt(db, cursor) : 0;
+  const last = await lastPosition(db);
+  const later = journalOf(db, filters)
+    .select('position')
+    .where('position', '>', after)
+    .orderBy('position');
+  const firstLeftOut = limit && (await later.limit(1).offset(limit).executeTakeFirst());
+  const through = firstLeftOut ? firstLeftOut.position - 1 : last;
+  return {
+    after,
+    through,
+    more: Boolean(firstLeftOut),
+    cursor: `${through}-${await currentCursor(db)}`,
+  };
+}
+
+export default async function journalRoute(app) {
+  app.get('/journal', { config: { duty: 'readBooks' }, schema }, async ({ user, query }, reply) => {
+    const { companyId, from, to } = query;
+    const master = await currentMaster(app.db);
+    const base = baseCurrencyOf(master, companyId);
+    const filters = { companyId, from, to, branchIds: readableBranches(master, user, query) };
+    const { cursor, more, ...span } = await spanOf(app.db, filters, query);
+    const { type, write } = FORMATS[query.format];
+    const text = write(journalPages(app.db, { ...filters, ...span }), {
+      master,
+      base,
+      cursor,
+      more,
+    });
+    return reply
+      .type(`${type}; charset=utf-8`)
+      .headers({ 'journal-cursor': cursor, 'journal-more': more })
+      .send(Readable.from(text, { objectMode: false }));
+  });
+}
