@@ -1,0 +1,19 @@
+// `fullfsync` is for iOS, where a plain flush leaves the bytes in the drive's own cache.
+const SET_UP = `
+  PRAGMA auto_vacuum = FULL;
+  PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = 4194304;
+  PRAGMA synchronous = FULL;
+  PRAGMA fullfsync = ON;
+  CREATE TABLE IF NOT EXISTS log (seq INTEGER PRIMARY KEY, text TEXT NOT NULL);
+`;
+
+/** The store's flushed log, on a SQLite connection's `exec`, `run` and `all`. */
+export async function openSqlLog({ exec, run, all }) {
+  await exec(SET_UP);
+  return {
+    read: async () => all('SELECT seq, text FROM log ORDER BY seq'),
+    put: async (seq, text) => run('INSERT OR REPLACE INTO log VALUES (?, ?)', [seq, text]),
+    keep: async (first, last) => run('DELETE FROM log WHERE seq < ? OR seq > ?', [first, last]),
+  };
+}
