@@ -13,10 +13,12 @@ export const databaseCommand = (parent, usage, description) =>
         .default('data'),
     );
 
-export const placeOf = (options) => ({
+const placeOf = (options) => ({
   dataDir: options.data,
   databaseUrl: process.env.DATABASE_URL,
 });
+
+export const openOrCreate = (options) => openDatabase(placeOf(options));
 
 /** Opens a database that `init` made, so that a mistyped folder does not start an empty one. */
 export async function openStation(options) {
@@ -32,16 +34,20 @@ export async function openStation(options) {
 
 /** A command's action, as `work(db, ...arguments, options)`. */
 export const withDatabase =
-  (work) =>
+  (work, open = openStation) =>
   async (...args) => {
     const command = args.pop();
-    const db = await openStation(command.opts());
+    const db = await open(command.opts());
     try {
       await work(db, ...args);
     } finally {
       await db.destroy();
     }
   };
+
+export function requireNewPath(path) {
+  if (existsSync(path)) throw new Error(`"${path}" already exists. Give another name.`);
+}
 
 /** Prints objects as aligned columns under their keys. */
 export function printTable(rows) {

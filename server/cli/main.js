@@ -1,7 +1,12 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { VERSION } from '../version.js';
+import { addBackupCommands } from './backup.js';
+import { addBooksCommands } from './books.js';
+import { addDeviceCommands } from './devices.js';
+import { addMasterCommands } from './master.js';
 import { addServeCommand } from './serve.js';
+import { addUserCommands } from './users.js';
 
 program
   .name('fuel-station')
@@ -9,6 +14,11 @@ program
   .version(VERSION);
 
 addServeCommand(program);
+addUserCommands(program);
+addDeviceCommands(program);
+addMasterCommands(program);
+addBooksCommands(program);
+addBackupCommands(program);
 
 try {
   await program.parseAsync();

@@ -1,0 +1,42 @@
+import { decimal, fixed, isZero, plain } from '#core/money.js';
+import { moneyPlacesOf } from '../master/balances.js';
+import { refuse } from './problems.js';
+
+// Meters and balances move with every shift, so a sheet is out of date as soon as it is written.
+
+function meter({ row, earlier, place }, _facts, report) {
+  if (!earlier?.lastReadingId || row.lastReading === earlier.lastReading) return row;
+  report.note(
+    place,
+    `the meter stays at ${plain(earlier.lastReading)}, where its last shift closed it.`,
+  );
+  return { ...row, lastReading: earlier.lastReading };
+}
+
+const repeats = (imported, { amount, date }) =>
+  imported?.amount === amount && (date === undefined || date === imported.date);
+
+/** The sheet's balance, plus the credit sales that it does not include. */
+function customer({ row, earlier, typed }, { master, balancesAt, laterSales }) {
+  const places = moneyPlacesOf(master, row.companyId);
+  const importedBalance = { amount: typed.balance, date: balancesAt };
+  if (!earlier) return { ...row, balance: fixed(row.balance, places), importedBalance };
+
+  const kept = { ...row, balance: earlier.balance, creditSales: earlier.creditSales };
+  const plus = (sales) => {
+    const balance = decimal(typed.balance).plus(sales);
+    return balance.eq(earlier.balance) ? kept : { ...kept, balance: fixed(balance, places) };
+  };
+  const soldInAll = decimal(earlier.creditSales ?? 0);
+  if (typed.balance === undefined) return kept;
+  if (typed.creditSales !== undefined) return plus(soldInAll.minus(typed.creditSales));
+  if (repeats(earlier.importedBalance, importedBalance)) return kept;
+  if (!balancesAt && !isZero(soldInAll)) {
+    refuse(
+      'This balance may or may not include the latest credit sales. Give its date with --balances-at.',
+    );
+  }
+  return { ...plus(laterSales.get(row.id) ?? 0), importedBalance };
+}
+
+export const LIVE_FIGURES = { meters: meter, customers: customer };
