@@ -8,7 +8,6 @@ import { decimal, fixed, isZero, plain } from '../money.js';
 const DIMENSIONS = ['job', 'employeeId', 'customerId', 'productId', 'currencyId'];
 const MEASURES = ['amount', 'currencyAmount', 'qty'];
 
-const keyOf = (line) => DIMENSIONS.map((dimension) => line[dimension]).join('\n');
 const measuresIn = (line) => MEASURES.filter((measure) => line[measure] !== undefined);
 const placesOf = (text) => text.split('.')[1]?.length ?? 0;
 
@@ -25,10 +24,10 @@ function mapMeasures(line, valueOf) {
 export const reversed = (line) => mapMeasures(line, (value) => value.neg());
 
 /** Adds up the lines of each account, and leaves out those that come to nothing. */
-export function mergeLines(lines) {
+export function mergeLines(lines, dimensions = DIMENSIONS) {
   const merged = new Map();
   for (const line of lines) {
-    const key = keyOf(line);
+    const key = dimensions.map((dimension) => line[dimension]).join('\n');
     const earlier = merged.get(key);
     merged.set(key, earlier ? mapMeasures(line, (value, name) => value.plus(earlier[name])) : line);
   }

@@ -1,3 +1,4 @@
+import mapKeys from 'lodash/mapKeys.js';
 import { fail, failOnProblems } from '../errors.js';
 import { settlementIdOf } from '../records/ids.js';
 import { withoutBlanks } from '../records/index.js';
@@ -13,9 +14,10 @@ import { workOnShift } from './shiftWork.js';
 // Half-done counts are a value of the store and no record, so they neither sync nor conflict.
 const COUNTS = 'counts';
 
-function setCount(store, tx, shiftId, employeeId, form) {
-  const counts = { ...store.value(COUNTS), [settlementIdOf(shiftId, employeeId)]: form };
-  tx.set(COUNTS, withoutBlanks(counts));
+/** Keeps `forms` by employee id. An undefined form drops the one that was kept. */
+export function setCounts(store, tx, shiftId, forms) {
+  const changed = mapKeys(forms, (_, employeeId) => settlementIdOf(shiftId, employeeId));
+  tx.set(COUNTS, withoutBlanks({ ...store.value(COUNTS), ...changed }));
 }
 
 const postedRevision = (sheet, employeeId) => settlementOf(sheet, employeeId)?.revision ?? 0;
@@ -26,10 +28,9 @@ export function keptCount(store, sheet, employeeId) {
   return form?.baseRevision === postedRevision(sheet, employeeId) ? form : undefined;
 }
 
-/** Keeps a form as it is typed. Without a form, it drops the one that was kept. */
 export const keepCount = (phone, shiftId, employeeId, form) =>
   workOnShift(phone, { shiftId, duty: 'supervise' }, ({ tx }) =>
-    setCount(phone.store, tx, shiftId, employeeId, form),
+    setCounts(phone.store, tx, shiftId, { [employeeId]: form }),
   );
 
 function closeIfSettled(phone, { tx, sheet, shift }, statement, settledId) {
@@ -70,7 +71,7 @@ export const postSettlement = (phone, shiftId, employeeId, form) =>
     }
     if (isUnchanged) fail('noChange');
 
-    setCount(phone.store, tx, shiftId, employeeId, undefined);
+    setCounts(phone.store, tx, shiftId, { [employeeId]: undefined });
     const record = putAndQueue(phone, tx, 'settlements', nextRecord(phone, posted, content, form));
     closeIfSettled(phone, work, statement, employeeId);
     return record;

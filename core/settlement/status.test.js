@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+import { voidMovement } from '../phone/cash.js';
+import { reverseInvoice, voidInvoice } from '../phone/corrections.js';
+import { correctReading } from '../phone/readings.js';
+import { closeAt, createTestPhone, openAt, sell } from '../testing/phone.js';
+import { awaitedPhones } from './status.js';
+import { move, settle, viewOf, workShift } from './testing/counts.js';
+
+const reason = 'A mistake';
+let phone;
+let shift;
+let ids;
+beforeEach(async () => {
+  phone = await createTestPhone();
+  shift = await workShift(phone, '1100', [{ qty: '10' }]);
+  const float = await move(phone, shift, 'float', '100');
+  await settle(phone, shift, { sar: '333' });
+  const { readings, invoices } = (await viewOf(phone, shift)).sheet;
+  ids = { readingId: readings[0].id, invoiceId: invoices[0].id, movementId: float.id, reason };
+});
+
+async function standing(of = shift) {
+  const { state, changes } = await viewOf(phone, of);
+  return [state, ...changes.map(({ kind }) => kind)];
+}
+
+for (const [event, kinds, happen] of [
+  ['a late invoice', ['lateInvoice'], () => sell(phone, shift, { qty: '5' })],
+  [
+    'another’s late sale from the meter',
+    ['lateInvoice'],
+    () => sell(phone, shift, { qty: '5', employeeId: 'e2' }),
+  ],
+  ['a reversal', ['reversal'], () => reverseInvoice(phone, shift.id, ids)],
+  ['a voided invoice', ['changedInvoice'], () => voidInvoice(phone, shift.id, ids)],
+  ['a late safe drop', ['movement'], () => move(phone, shift, 'drop', '50')],
+  ['a voided float', ['movement'], () => voidMovement(phone, shift.id, ids)],
+  [
+    'a corrected closing',
+    ['reading'],
+    () => correctReading(phone, shift.id, { ...ids, closing: '1090' }),
+  ],
+  [
+    'a reading given to another',
+    ['reading'],
+    () => correctReading(phone, shift.id, { ...ids, employeeId: 'e2' }),
+  ],
+]) {
+  test(`${event} marks the settlement until it is revised`, async () => {
+    assert.deepEqual(await standing(), ['posted']);
+    await happen();
+    assert.deepEqual(await standing(), ['needsRevision', ...kinds]);
+    await settle(phone, shift, { reason });
+    assert.deepEqual(await standing(), ['posted']);
+  });
+}
+
+test('a corrected closing marks the next shift’s settlement too', async () => {
+  const next = await openAt(phone, '1100');
+  await closeAt(phone, next, '1200');
+  await settle(phone, next, { sar: '256.30' });
+  await correctReading(phone, shift.id, { ...ids, closing: '1090' });
+  assert.deepEqual(await standing(next), ['needsRevision', 'reading']);
+  assert.equal((await settle(phone, next, { reason })).netDifference, '0.00');
+});
+
+test('another phone’s closing, under the same revision, marks it', async () => {
+  const reading = phone.store.get('readings', ids.readingId);
+  await phone.store.commit((tx) => tx.put('readings', { ...reading, closing: '1120.000' }));
+  assert.deepEqual(await standing(), ['needsRevision', 'reading']);
+});
+
+test('a phone is awaited while it sells, or while invoices that it signed for are not here', async () => {
+  const { sheet } = await viewOf(phone, shift);
+  const signOffs = [
+    { deviceCode: 'D01', state: 'selling' },
+    { deviceCode: 'D02', state: 'signedOff', count: 0 },
+    { deviceCode: 'D03', state: 'signedOff', count: 3 },
+    { deviceCode: 'D04', state: 'selling' },
+  ];
+  const awaited = awaitedPhones({ ...sheet, signOffs }, 'D04');
+  assert.deepEqual(
+    awaited.map(({ deviceCode, missing }) => [deviceCode, missing]),
+    [
+      ['D01', 0],
+      ['D03', 2],
+    ],
+  );
+  assert.deepEqual(awaitedPhones(sheet, 'D04'), []);
+});
