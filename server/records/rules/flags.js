@@ -1,0 +1,7 @@
+/** A record with just these flags, of which the false ones are left out. */
+export function flagged(record, candidates) {
+  const flags = candidates.filter(Boolean);
+  if (flags.length > 0) return { ...record, flags };
+  const { flags: cleared, ...plain } = record;
+  return cleared ? plain : record;
+}
