@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
-import { fail } from '#core/errors.js';
+import { checkField, fail } from '#core/errors.js';
 import { shiftIdOf } from '#core/records/index.js';
 import { asOfRevision, reconcile, sameContent } from '#core/records/revisions.js';
 import { dutyToWrite, may, mayWrite, requireDuty } from '#core/roles.js';

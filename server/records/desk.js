@@ -69,7 +69,7 @@ async function neighboursOf(trx, master, desk, sends) {
     const { shifts = [], readings = [] } = groupBy(own, 'entity');
     const shift = desk.sheet(shiftId)?.shift ?? shifts[0]?.record;
     const records = readings.map(({ record }) => record);
-    if (shift) found.push(await neighbourShiftIds(trx, master, shift, records));
+    if (shift) found.push(await neighbourShiftIds(trx, { master, desk }, shift, records));
   }
   return found.flat();
 }
