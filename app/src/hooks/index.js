@@ -1,0 +1,17 @@
+export { useAction } from './useAction';
+export { useApi } from './useApi';
+export { useDialog } from './useDialog';
+export { useForm } from './useForm';
+export { useIsWide } from './useIsWide';
+export { useLeaveGuard } from './useLeaveGuard';
+export { useLoaded } from './useLoaded';
+export { useLocale } from './useLocale';
+export { usePhone } from './usePhone';
+export { usePrinter } from './usePrinter';
+export { usePrinting } from './usePrinting';
+export { useSettings } from './useSettings';
+export { useSheet } from './useSheet';
+export { useMaster, useStored } from './useStored';
+export { useSync } from './useSync';
+export { useMay, useUser } from './useUser';
+export { useWorkplace } from './useWorkplace';

@@ -1,0 +1,38 @@
+import { countPrint, isReprint } from '@fuel-station/core/phone/printing.js';
+import { receiptOf } from '@fuel-station/core/printing/receipt.js';
+import { slipOf } from '@fuel-station/core/printing/slip.js';
+import { ticketDocument } from '@fuel-station/core/printing/ticketPage.js';
+import { useLocale } from './useLocale';
+import { usePrinter } from './usePrinter';
+import { useSettings } from './useSettings';
+import { useMaster } from './useStored';
+
+/** Prints receipts and slips. None of these rejects: a failure is said in the dialog. */
+export function usePrinting() {
+  const locale = useLocale();
+  const master = useMaster();
+  const { paperMm, autoPrint } = useSettings();
+  const { print, save, isPrinting } = usePrinter();
+
+  const onRoll = (ticket, fonts) => ticketDocument(ticket, { paperMm, locale, fonts });
+  const receipt = (sheet, invoice) => ({
+    render: ({ store }, fonts) =>
+      onRoll(
+        receiptOf(invoice, { sheet, master, locale, isCopy: isReprint(store, invoice) }),
+        fonts,
+      ),
+    onIssued: ({ store }) => countPrint(store, invoice),
+  });
+  const slip = (sheet, settlement) => ({
+    render: (_phone, fonts) => onRoll(slipOf(settlement, { sheet, master, locale }), fonts),
+  });
+
+  return {
+    printReceipt: (sheet, invoice) => print(receipt(sheet, invoice)),
+    saveReceiptPdf: (sheet, invoice) => save(receipt(sheet, invoice)),
+    autoPrint: async (sheet, invoice) => autoPrint && print(receipt(sheet, invoice)),
+    printSlip: (sheet, settlement) => print(slip(sheet, settlement)),
+    saveSlipPdf: (sheet, settlement) => save(slip(sheet, settlement)),
+    isPrinting,
+  };
+}

@@ -1,0 +1,89 @@
+import { nameOf } from '@fuel-station/core/master.js';
+import { decimal, fixed, plain } from '@fuel-station/core/money.js';
+import { wallClock } from '@fuel-station/core/time.js';
+import { I18n } from 'i18n-js';
+import moment from 'moment';
+import { FALLBACK_LANGUAGE } from './translations.js';
+
+const NUMBER = /^[-+]?\d+(\.\d+)?$/;
+const DAY = /^\d{4}-\d\d-\d\d$/;
+const ARABIC_SIGNS = { ...[...'٠١٢٣٤٥٦٧٨٩'], '.': '٫', ',': '٬' };
+
+const grouped = (text) => text.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+
+/**
+ * The words and formats of one language. `currency` is the base currency's master row,
+ * and `timeZone` the branch's.
+ */
+export function createLocale(translations, { language, digits, currency: base, timeZone }) {
+  const { direction, dateFormat, timeFormat } = translations[language].language;
+  const i18n = new I18n(translations, {
+    locale: language,
+    defaultLocale: FALLBACK_LANGUAGE,
+    enableFallback: true,
+  });
+  const t = (key, params) => i18n.t(key, params);
+
+  const inDigits = (text, signs) =>
+    digits === 'arabic' ? text.replace(signs, (sign) => ARABIC_SIGNS[sign]) : text;
+  const code = (text) => (direction === 'rtl' && text ? `\u2066${text}\u2069` : text);
+
+  function figure(text) {
+    const shown = inDigits(text, /[\d.,]/g);
+    return /^[-+]/.test(text) ? code(shown) : shown;
+  }
+
+  const number = (value) => figure(grouped(plain(value)));
+  const amount = (value, currency) => grouped(fixed(value, currency.decimals));
+  const money = (value, currency = base) => figure(amount(value, currency));
+
+  function formatted(when, format) {
+    const clock = DAY.test(when) ? when : wallClock(when, timeZone);
+    return inDigits(moment.utc(clock).format(format), /\d/g);
+  }
+
+  const date = (when) => formatted(when, dateFormat);
+  const time = (instant) => formatted(instant, timeFormat);
+
+  function param(value) {
+    const text = String(value ?? '');
+    if (NUMBER.test(text)) return figure(text);
+    return DAY.test(text) ? date(text) : text;
+  }
+
+  // In one pass, so that a name which holds `%{…}` or `$&` stays as it was typed.
+  i18n.interpolate = (_i18n, text, params) =>
+    text.replace(/%\{(\w+)\}/g, (_placeholder, name) => param(params[name]));
+
+  const name = (row) => nameOf(row, language);
+
+  function reason(error) {
+    if (translations[FALLBACK_LANGUAGE].errors[error.code]) {
+      return t(`errors.${error.code}`, error.params);
+    }
+    return t('errors.unexpected', { detail: error.reason ?? error.message ?? error.code });
+  }
+
+  return {
+    language,
+    direction,
+    digits,
+    t,
+    code,
+    number,
+    money,
+    moneyIn: (value, currency = base) =>
+      t('common.moneyIn', { amount: money(value, currency), currency: currency.code }),
+    signedMoney: (value, currency = base) =>
+      figure(`${decimal(value).gt(0) ? '+' : ''}${amount(value, currency)}`),
+    litres: (value) => t('common.litres', { qty: number(value) }),
+    date,
+    time,
+    dateTime: (instant) => `${date(instant)} ${time(instant)}`,
+    years: ({ start, end }) =>
+      [...new Set([start, end].map((day) => formatted(day, 'YYYY')))].join('/'),
+    name,
+    options: (rows) => rows.map((row) => ({ value: row.id, label: name(row) })),
+    reason,
+  };
+}

@@ -1,0 +1,72 @@
+import { openStore } from '@fuel-station/core/store/store.js';
+import { createSyncEngine } from '@fuel-station/core/sync/engine.js';
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import sortBy from 'lodash/sortBy';
+import { apiAt } from '../services/api';
+import { watchForeground, watchNetwork } from '../services/lifecycle';
+import { openOfflineSignIn } from '../services/offlineSignIn';
+import { openStorage } from '../services/storage';
+import { timers } from '../services/timers';
+import { openTokens } from '../services/tokens';
+import { contextSlice } from './context';
+import { queueChanged, queueSlice, summariseQueue } from './queue';
+import { sessionExpired, sessionSlice } from './session';
+import { settingsSlice } from './settings';
+import { endSession } from './signIn';
+
+function sessionsOn({ offline, tokens, redux }) {
+  const signedInId = redux.getState().session.user?.id;
+  return sortBy(offline.users(), ({ id }) => id !== signedInId)
+    .map((user) => ({ user, token: tokens.of(user) }))
+    .filter(({ token }) => token);
+}
+
+/** Opens all that lasts as long as the app does. Thunks get it as their third argument. */
+export async function openStation(settings) {
+  const now = () => Date.now();
+  const device = () => station.redux.getState().settings.device;
+  const store = await openStore({ ...(await openStorage()), now });
+  const offline = await openOfflineSignIn(now);
+  const tokens = await openTokens(offline.users());
+  const api = apiAt(() => device().serverUrl);
+  const engine = createSyncEngine({
+    store,
+    api,
+    now,
+    timers,
+    getMode: () => device().syncMode,
+    getSessions: () => sessionsOn(station),
+    onUnauthorized: (user, error) => station.redux.dispatch(endSession(user, error)),
+  });
+
+  const station = { now, store, offline, tokens, api, engine };
+  station.redux = configureStore({
+    reducer: combineSlices(sessionSlice, contextSlice, settingsSlice, queueSlice),
+    preloadedState: { settings, queue: summariseQueue(station) },
+    middleware: (defaults) => defaults({ thunk: { extraArgument: station } }),
+  });
+  return station;
+}
+
+/** Syncs while the app is in the foreground, until the function that it returns is called. */
+export function keepSyncing(station) {
+  const { store, engine, redux, tokens } = station;
+
+  function report() {
+    const { session, queue } = redux.getState();
+    const cameOnline = engine.status().online && !queue.online;
+    redux.dispatch(queueChanged(summariseQueue(station)));
+    // Someone who signed in offline with no token can get one now.
+    if (cameOnline && session.user && !tokens.of(session.user)) redux.dispatch(sessionExpired());
+  }
+
+  const stops = [
+    store.subscribe(report),
+    engine.subscribe(report),
+    watchNetwork(engine.networkChanged),
+    watchForeground((isActive) => (isActive ? engine.start() : engine.stop())),
+    engine.stop,
+  ];
+  engine.start();
+  return () => stops.forEach((stop) => stop());
+}
