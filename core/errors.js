@@ -34,3 +34,5 @@ export function failOnProblems(problems) {
   const [first] = Object.values(problems);
   if (first) throw new StationError(first.code, first.params, problems);
 }
+
+export const failAt = (field, code, params = {}) => failOnProblems({ [field]: { code, params } });

@@ -3,6 +3,7 @@ import { plain } from '../money.js';
 import { withoutBlanks } from '../records/index.js';
 import { isSold } from '../records/sheet.js';
 import { reversalOf } from '../sales/invoice.js';
+import { isChange } from '../sales/payments.js';
 import { priceByQty } from '../sales/pricing.js';
 import { isOnlyHere } from '../sync/queue.js';
 import { requireReason } from '../text.js';
@@ -68,7 +69,7 @@ export function formOf(invoice, { sheet, master }) {
     enteredAs: byQty ? 'qty' : 'amount',
     value: plain(byQty ? qty : total),
     payments: invoice.payments
-      .filter(({ amount }) => !amount.startsWith('-'))
+      .filter((payment) => !isChange(payment))
       .map(({ methodId, currencyId, amount, faceValue, couponSerial }) => ({
         methodId,
         currencyId,

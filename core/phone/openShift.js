@@ -1,3 +1,4 @@
+import omit from 'lodash/omit.js';
 import { checkField, fail, failOnProblems } from '../errors.js';
 import { plain } from '../money.js';
 import { isOpen } from '../records/sheet.js';
@@ -5,7 +6,7 @@ import { may, requireDuty } from '../roles.js';
 import { periodOf, requireOpenYear } from '../shifts/calendar.js';
 import { checkEmployee } from '../shifts/checks.js';
 import { parseMeterValue } from '../shifts/closing.js';
-import { isRunning, stretchesOf } from '../shifts/meters.js';
+import { covers, isRunning, stretchesOf } from '../shifts/meters.js';
 import { parseNote } from '../text.js';
 import { masterOf, newRecord, putAndQueue, timeOn } from './phone.js';
 
@@ -25,6 +26,7 @@ function nextOpening(meter, product, last) {
   // A price that a supervisor entered holds until the master data gets a new one.
   const keepsPrice = follows && last.productId === product.id && last.listPrice === product.price;
   return {
+    previous: follows ? last : undefined,
     meterId: meter.id,
     productId: product.id,
     opening: follows ? last.closing : meter.lastReading,
@@ -49,11 +51,12 @@ export async function nextOpenings(store, pointId) {
     );
 }
 
-function readOpening(user, next, { opening: typed = next.opening, reason }) {
+function readOpening(user, { previous, ...next }, { opening: typed = next.opening, reason }) {
   const opening = parseMeterValue(typed, next.maxReading);
   if (opening === next.opening) return {};
   if (!may(user, 'supervise')) fail('notPermitted');
   const last = plain(next.opening);
+  if (previous && covers(previous, opening)) fail('openingAlreadySold', { last });
   return { opening, openingReason: parseNote(reason) ?? fail('openingDiffers', { last }) };
 }
 
@@ -76,7 +79,7 @@ export const openShift = (phone, { pointId, employeeIds, meters = {} }) =>
     const readings = (await nextOpenings(phone.store, pointId)).map((next) => {
       const entry = meters[next.meterId] ?? {};
       return {
-        ...next,
+        ...omit(next, 'previous'),
         ...checkField(problems, next.meterId, () => readOpening(phone.user, next, entry)),
         employeeId: entry.employeeId ?? employeeIds[0],
         priceInclTax: phone.priceInclTax ?? master.companyOf(branchId).priceInclTax,

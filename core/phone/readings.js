@@ -1,4 +1,4 @@
-import { checkField, fail, failOnProblems } from '../errors.js';
+import { checkField, fail, failAt, failOnProblems } from '../errors.js';
 import { decimal, isZero, LITRE_PLACES, litres } from '../money.js';
 import { isBlank, parseNumber } from '../numbers.js';
 import { carryClosing } from '../shifts/carry.js';
@@ -7,12 +7,12 @@ import { parseMeterValue, reviewClosing } from '../shifts/closing.js';
 import { checkClosing, isRunning } from '../shifts/meters.js';
 import { parseNote, parseReason } from '../text.js';
 import { putAndQueue, revisedRecord } from './phone.js';
-import { findIn, workOnShift } from './shiftWork.js';
+import { chosenReading, workOnShift } from './shiftWork.js';
 
 /** Adds litres that were pumped to test the meter and poured back into the tank. */
 export const addTestLitres = (phone, shiftId, { readingId, qty, note }) =>
   workOnShift(phone, { shiftId, duty: 'supervise' }, ({ tx, sheet, shift, master }) => {
-    const reading = findIn(sheet.readings, readingId);
+    const reading = chosenReading(sheet, readingId);
     const problems = {};
     const testQty = checkField(problems, 'qty', () => {
       const added = parseNumber(qty, { places: LITRE_PLACES, positive: true });
@@ -92,7 +92,7 @@ export async function carryIntoLater(
     checkField(problems, 'closing', () => {
       if (!isRunning(next)) checkClosing(next, master.need('branches', shift.branchId));
     });
-    if (problems.closing) failOnProblems({ closing: { code: 'passesNextClosing', params: {} } });
+    if (problems.closing) failAt('closing', 'passesNextClosing');
     putAndQueue(phone, tx, 'readings', next);
   }
 }
@@ -100,7 +100,7 @@ export async function carryIntoLater(
 /** Revises a reading's `opening`, `closing`, `testQty` or `employeeId`, with a `reason`. */
 export const correctReading = (phone, shiftId, { readingId, ...typed }) =>
   workOnShift(phone, { shiftId, duty: 'supervise' }, async (work) => {
-    const reading = findIn(work.sheet.readings, readingId);
+    const reading = chosenReading(work.sheet, readingId);
     const { changes, reason } = readCorrection(reading, typed, work);
     await carryIntoLater(phone, work, reading, changes.closing, reason);
     return putAndQueue(phone, work.tx, 'readings', revisedRecord(phone, reading, changes, reason));

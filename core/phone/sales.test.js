@@ -59,6 +59,8 @@ const TENDERS = [
     '25.00',
     ['cash 50.00 sar', 'cash 20.00 usd', 'cash -25.00 sar'],
   ],
+  ['100', [pay('cash'), pay('network', '60')], '0.00', ['cash 40.00 sar', 'network 60.00 sar']],
+  ['10', [pay('cash', undefined, 'usd')], '0.01', ['cash 2.67 usd', 'cash -0.01 sar']],
   ['69.90', [pay('coupon', '100')], '0.00', ['coupon 69.90 sar']],
   ['23.30', [pay('network', '6.21', 'usd')], '0.00', ['network 6.21 usd']],
 ];

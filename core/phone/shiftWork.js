@@ -1,4 +1,4 @@
-import { fail } from '../errors.js';
+import { fail, failAt } from '../errors.js';
 import { isOpen } from '../records/sheet.js';
 import { requireDuty } from '../roles.js';
 import { requireOpenYear } from '../shifts/calendar.js';
@@ -20,6 +20,9 @@ export function workOnShift(phone, { shiftId, duty }, work) {
 
 export const findIn = (records, id) =>
   records.find((record) => record.id === id) ?? fail('recordNotOnPhone');
+
+export const chosenReading = (sheet, readingId) =>
+  readingId ? findIn(sheet.readings, readingId) : failAt('readingId', 'meterRequired');
 
 export function requireOpenShift(shift) {
   if (!isOpen(shift)) fail('shiftNotOpen');

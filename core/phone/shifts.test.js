@@ -35,6 +35,7 @@ test('a point has one open shift, and the next opens at the last closing', async
   const { phone, shift } = await opened();
   await assert.rejects(openAt(phone), { code: 'pointAlreadyOpen' });
   await closeAt(phone, shift, '1120');
+  await assert.rejects(openAt(phone, '1100'), { code: 'openingAlreadySold' });
   const next = await openShift(phone, { pointId: 'p2', employeeIds: ['e2'] });
   assert.equal(next.previousShiftId, shift.id);
   assert.deepEqual(stretches(phone, next), ['e2 1120- at 2.33']);

@@ -10,7 +10,7 @@ import { isRunning } from '../shifts/meters.js';
 import { parseReason } from '../text.js';
 import { endReadings } from './closeShift.js';
 import { newRecord, putAndQueue } from './phone.js';
-import { findIn, requireOpenShift, workOnShift } from './shiftWork.js';
+import { chosenReading, findIn, requireOpenShift, workOnShift } from './shiftWork.js';
 
 const CARRIED_ON = ['shiftId', 'meterId', 'productId', 'employeeId', 'maxReading', 'listPrice'];
 
@@ -37,6 +37,7 @@ export const handOverMeters = (phone, shiftId, { readingIds, employeeId, closing
   workOnShift(phone, { shiftId, duty: 'supervise' }, (work) => {
     const readings = readingIds.map((id) => findIn(work.sheet.readings, id));
     const problems = {};
+    checkField(problems, 'readingIds', () => readings.length > 0 || fail('meterRequired'));
     checkField(problems, 'employeeId', () => {
       checkEmployee(employeeId ?? fail('required'), work);
       if (readings.some((reading) => reading.employeeId === employeeId)) fail('sameEmployee');
@@ -45,8 +46,16 @@ export const handOverMeters = (phone, shiftId, { readingIds, employeeId, closing
     return startNext(phone, work, { readings, closings, changes, problems });
   });
 
-export const readingsSelling = (sheet, productId) =>
+const readingsSelling = (sheet, productId) =>
   sheet.readings.filter((reading) => isRunning(reading) && reading.productId === productId);
+
+/** The products whose price in the master data has changed under a running reading. */
+export const productsRepriced = (sheet, master) =>
+  master
+    .list('products')
+    .filter(({ id, price }) =>
+      readingsSelling(sheet, id).some((one) => one.unitPrice !== price && one.listPrice !== price),
+    );
 
 /** A new price takes a reading of every meter that sells the product. */
 export const changePrice = (phone, shiftId, { productId, price, closings }) =>
@@ -65,7 +74,7 @@ export const changePrice = (phone, shiftId, { productId, price, closings }) =>
 
 export const replaceMeter = (phone, shiftId, { readingId, opening, reason, closings }) =>
   workOnShift(phone, { shiftId, duty: 'supervise' }, (work) => {
-    const reading = findIn(work.sheet.readings, readingId);
+    const reading = chosenReading(work.sheet, readingId);
     const problems = {};
     const changes = {
       startedBy: 'replacement',

@@ -15,6 +15,8 @@ export default {
   shiftNotOpen: 'This shift has been closed.',
   draftsOpen: 'Save or void the drafts first (%{count}).',
   openingDiffers: 'The last closing was %{last}. Correct the opening, or give a reason.',
+  openingAlreadySold:
+    'The last shift sold up to %{last}. If that closing is wrong, correct it first.',
   aboveMeterMaximum: 'This meter shows at most %{max}.',
   closingBelowOpening:
     'This is below the opening, %{opening}. Check it: a rollover would mean %{qty} L.',

@@ -5,7 +5,7 @@ import { decimal, fixed, multiply, sum } from '../money.js';
 import { lineIdOf } from '../records/ids.js';
 import { checkCompanyRow, checkEmployee, checkMeter, checkRate } from '../shifts/checks.js';
 import { invoiceNames, reversalOf } from './invoice.js';
-import { withinTolerance } from './payments.js';
+import { isChange, withinTolerance } from './payments.js';
 import { priceByAmount, priceByQty } from './pricing.js';
 
 const FIGURES = ['qty', 'total', 'net', 'tax'];
@@ -50,7 +50,7 @@ function checkPaymentsAddUp({ payments, total, customerId, reversesId }, base) {
   }
   if (!customerId && payments.some(({ kind }) => kind === 'credit')) fail('customerRequired');
 
-  const change = payments.filter(({ amount }) => amount.startsWith('-'));
+  const change = payments.filter(isChange);
   if (reversesId || change.length === 0) return;
   const cash = payments.filter(({ kind }) => kind === 'cash');
   const isBaseCash = ({ kind, currencyId }) => kind === 'cash' && currencyId === base.id;

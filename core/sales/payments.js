@@ -1,5 +1,5 @@
 import { checkField, fail } from '../errors.js';
-import { decimal, divide, fixed, least, minorUnit, multiply, ZERO } from '../money.js';
+import { decimal, divide, fixed, isZero, least, minorUnit, multiply, ZERO } from '../money.js';
 import { latinDigits, parseNumber } from '../numbers.js';
 import { MAX_CODE_LENGTH } from '../records/fields.js';
 import { MAX_PAYMENT_LINES } from '../records/invoice.js';
@@ -9,6 +9,9 @@ import { parseNote } from '../text.js';
 const TAKING_ORDER = ['network', 'credit', 'coupon', 'cash'];
 
 export const takesAnyCurrency = (kind) => kind === 'cash' || kind === 'network';
+
+/** On a sale, the one negative payment is the change. */
+export const isChange = ({ amount }) => amount.startsWith('-');
 
 export const withinTolerance = (difference, places) =>
   decimal(difference).abs().lte(minorUnit(places));
@@ -92,4 +95,18 @@ export function tender(lines, total, context) {
     if (!isPaid) fail('balanceLeft', { balance });
   });
   return { payments, balance, change: fixed(change, base.decimals), problems };
+}
+
+/** A line whose amount was never typed takes whatever the other lines leave to be paid. */
+export function fillLines(lines, total, context) {
+  const filled = [...lines];
+  lines.forEach((line, index) => {
+    if (line.amount !== undefined) return;
+    const { balance } = tender(filled, total, context);
+    const currency = context.master.need('currencies', line.currencyId);
+    const { kind } = context.master.need('paymentMethods', line.methodId);
+    const owed = lines.length === 1 ? total : balance;
+    filled[index] = { ...line, amount: isZero(owed) ? '' : amountToCover(owed, currency, kind) };
+  });
+  return filled;
 }

@@ -3,7 +3,7 @@ import { decimal, isZero, LITRE_PLACES, plain } from '../money.js';
 import { parseNumber } from '../numbers.js';
 import { isSold } from '../records/sheet.js';
 import { isRunning, stretchesOf } from '../shifts/meters.js';
-import { tender } from './payments.js';
+import { fillLines, tender } from './payments.js';
 import { priceByAmount, priceByQty, tariffOf } from './pricing.js';
 
 /** The reading that prices a sale: the running one or, after closing, the seller's last. */
@@ -37,7 +37,7 @@ const couponUses = (invoices, serial) =>
 /**
  * Works out a sale as far as it is typed. The form is
  * `{ id, meterId, employeeId, customerId, enteredAs: 'qty' | 'amount', value, payments }`.
- * Gives `{ reading, tariff, figures, payments, balance, change, problems }`, problems by field.
+ * Gives `{ reading, tariff, figures, lines, payments, balance, change }`, and `problems` by field.
  */
 export function reviewSale(form, { sheet, master, priceInclTax }) {
   const reading = readingForSale(sheet, form);
@@ -56,10 +56,12 @@ export function reviewSale(form, { sheet, master, priceInclTax }) {
     const others = sheet.invoices.filter((invoice) => isSold(invoice) && invoice.id !== form.id);
     return couponUses(others, serial) > 0;
   };
-  const paid = tender(form.payments, figures.total, { master, base, isCouponUsed });
+  const context = { master, base, isCouponUsed };
+  const lines = fillLines(form.payments, figures.total, context);
+  const paid = tender(lines, figures.total, context);
   checkField(paid.problems, 'customerId', () => {
     if (form.customerId) master.need('customers', form.customerId);
     else if (paid.payments.some(({ kind }) => kind === 'credit')) fail('customerRequired');
   });
-  return { reading, tariff, figures, ...paid };
+  return { reading, tariff, figures, lines, ...paid };
 }

@@ -27,6 +27,16 @@ export const stretchesOf = (readings, meterId) =>
     ['recordedAt', 'id'],
   );
 
+/** Readings as the meters stand in the master data, and each meter's oldest first. */
+export function inMeterOrder(readings, master) {
+  const placeOf = ({ meterId }) => master.tables.meters.indexOf(master.get('meters', meterId));
+  return sortBy(readings, [placeOf, 'recordedAt']);
+}
+
+export const meterIdsOf = (readings, master) => [
+  ...new Set(inMeterOrder(readings, master).map(({ meterId }) => meterId)),
+];
+
 export function checkMeterValue(value, maxReading) {
   if (decimal(value).gt(maxReading)) fail('aboveMeterMaximum', { max: plain(maxReading) });
   return value;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { closeShift } from '../phone/closeShift.js';
 import { openShift } from '../phone/openShift.js';
-import { reviewSaleOn, saveSale } from '../phone/sales.js';
+import { saveSale } from '../phone/sales.js';
 import { isRunning } from '../shifts/meters.js';
 import { openStore } from '../store/store.js';
 import { createDisk } from './disk.js';
@@ -41,19 +41,14 @@ export const pay = (methodId, amount, currencyId = 'sar', couponSerial) => ({
 });
 
 /** A sale form for `{ qty }` or `{ amount }`, paid exactly in cash unless it has `payments`. */
-export function saleForm(phone, shift, { qty, amount, methodId = 'cash', ...fields }) {
-  const sheet = phone.store.sheet(shift.id);
-  const form = {
-    id: phone.newId(),
-    meterId: sheet.readings[0].meterId,
-    enteredAs: qty === undefined ? 'amount' : 'qty',
-    value: qty ?? amount,
-    payments: [],
-    ...fields,
-  };
-  const total = reviewSaleOn(phone, sheet, form).figures?.total;
-  return { ...form, payments: fields.payments ?? [pay(methodId, total)] };
-}
+export const saleForm = (phone, shift, { qty, amount, methodId = 'cash', ...fields }) => ({
+  id: phone.newId(),
+  meterId: phone.store.sheet(shift.id).readings[0].meterId,
+  enteredAs: qty === undefined ? 'amount' : 'qty',
+  value: qty ?? amount,
+  payments: [pay(methodId)],
+  ...fields,
+});
 
 export async function sell(phone, shift, sale) {
   await phone.store.loadSheet(shift.id);
