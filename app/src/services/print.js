@@ -1,0 +1,39 @@
+import { File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+const POINTS_PER_MM = 72 / 25.4;
+const CANCELLED_ON_IOS = 'ERR_PRINT_INCOMPLETE';
+
+const points = (mm) => Math.round(mm * POINTS_PER_MM);
+
+export async function fontUrlOf(asset) {
+  const { localUri } = await asset.downloadAsync();
+  return `data:font/ttf;base64,${await new File(localUri).base64()}`;
+}
+
+async function pdfOf({ name, html, widthMm, heightMm }) {
+  // Without `textZoom`, Android enlarges the page's text with the phone's font size.
+  const page = { html, width: points(widthMm), height: points(heightMm), textZoom: 100 };
+  const { uri } = await printToFileAsync(page);
+  const named = new File(Paths.cache, `${name}.pdf`);
+  await new File(uri).move(named, { overwrite: true });
+  return named.uri;
+}
+
+/** False if the user is known to have cancelled. Android answers as soon as its dialog opens. */
+export async function printDocument(document) {
+  const orientation = document.widthMm > document.heightMm ? 'landscape' : 'portrait';
+  try {
+    await printAsync({ uri: await pdfOf(document), orientation });
+    return true;
+  } catch (error) {
+    if (error.code === CANCELLED_ON_IOS) return false;
+    throw error;
+  }
+}
+
+export async function savePdf(document) {
+  await shareAsync(await pdfOf(document), { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  return true;
+}
