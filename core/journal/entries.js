@@ -1,6 +1,6 @@
 import { decimal, fixed, greatest, LITRE_PLACES, multiply, negate, sum } from '../money.js';
 import { isSold } from '../records/sheet.js';
-import { intoDrawer } from '../settlement/cash.js';
+import { hasMoved, intoDrawer } from '../settlement/cash.js';
 import { mergeLines, reversed } from './lines.js';
 import { bookedMeterSales } from './sales.js';
 
@@ -44,7 +44,7 @@ export function invoiceLines(invoice, { master, shift }) {
 }
 
 export function movementLines(movement, { master, shift }) {
-  if (movement.state === 'voided') return [];
+  if (!hasMoved(movement)) return [];
   const { kind, employeeId, currencyId, rate } = movement;
   const currencyAmount = fixed(
     intoDrawer(movement),

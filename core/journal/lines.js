@@ -24,10 +24,10 @@ function mapMeasures(line, valueOf) {
 export const reversed = (line) => mapMeasures(line, (value) => value.neg());
 
 /** Adds up the lines of each account, and leaves out those that come to nothing. */
-export function mergeLines(lines, dimensions = DIMENSIONS) {
+export function mergeLines(lines) {
   const merged = new Map();
   for (const line of lines) {
-    const key = dimensions.map((dimension) => line[dimension]).join('\n');
+    const key = DIMENSIONS.map((dimension) => line[dimension]).join('\n');
     const earlier = merged.get(key);
     merged.set(key, earlier ? mapMeasures(line, (value, name) => value.plus(earlier[name])) : line);
   }

@@ -6,7 +6,7 @@ import { sameContent } from '../records/revisions.js';
 import { reviewCount } from '../settlement/count.js';
 import { settlementFrom, settlementOf } from '../settlement/record.js';
 import { employeeIn, statementOf } from '../settlement/statement.js';
-import { hasAnythingToSettle } from '../settlement/status.js';
+import { isReadyToClose } from '../settlement/status.js';
 import { parseReason } from '../text.js';
 import { newRecord, putAndQueue, revisedRecord, timeOn } from './phone.js';
 import { workOnShift } from './shiftWork.js';
@@ -28,19 +28,14 @@ export function keptCount(store, sheet, employeeId) {
   return form?.baseRevision === postedRevision(sheet, employeeId) ? form : undefined;
 }
 
+/** An employee's standing on this phone, where one `notStarted` may be `counting`. */
+export const stateOnPhone = (store, sheet, employeeId, state) =>
+  state === 'notStarted' && keptCount(store, sheet, employeeId) ? 'counting' : state;
+
 export const keepCount = (phone, shiftId, employeeId, form) =>
   workOnShift(phone, { shiftId, duty: 'supervise' }, ({ tx }) =>
     setCounts(phone.store, tx, shiftId, { [employeeId]: form }),
   );
-
-function closeIfSettled(phone, { tx, sheet, shift }, statement, settledId) {
-  const isAwaited = (employee) =>
-    employee.employeeId !== settledId &&
-    hasAnythingToSettle(employee) &&
-    !settlementOf(sheet, employee.employeeId);
-  if (shift.state !== 'closing' || statement.employees.some(isAwaited)) return;
-  putAndQueue(phone, tx, 'shifts', { ...shift, state: 'closed' });
-}
 
 function nextRecord(phone, posted, content, form) {
   if (!posted) {
@@ -64,7 +59,7 @@ export const postSettlement = (phone, shiftId, employeeId, form) =>
 
     const posted = settlementOf(sheet, employeeId);
     const content = settlementFrom(employee, count, { id: posted?.id, master, shift, statement });
-    const isUnchanged = posted && sameContent(posted, content, ['postedBy', 'reason']);
+    const isUnchanged = posted && sameContent(posted, content, ['reason']);
     if (form.baseRevision !== postedRevision(sheet, employeeId)) {
       // A second tap finds its own work done.
       return isUnchanged ? posted : fail('settledMeanwhile');
@@ -73,6 +68,8 @@ export const postSettlement = (phone, shiftId, employeeId, form) =>
 
     setCounts(phone.store, tx, shiftId, { [employeeId]: undefined });
     const record = putAndQueue(phone, tx, 'settlements', nextRecord(phone, posted, content, form));
-    closeIfSettled(phone, work, statement, employeeId);
+    if (isReadyToClose({ ...sheet, settlements: [...sheet.settlements, record] })) {
+      putAndQueue(phone, tx, 'shifts', { ...shift, state: 'closed' });
+    }
     return record;
   });

@@ -2,6 +2,8 @@ import uniq from 'lodash/uniq.js';
 import { decimal, divide, fixed, multiply, RATE_PLACES, sum } from '../money.js';
 import { totalOf } from './totals.js';
 
+export const hasMoved = (movement) => movement.state === 'saved';
+
 /** What a movement adds to its employee's drawer, in its own currency. */
 export const intoDrawer = ({ kind, amount }) =>
   kind === 'float' ? decimal(amount) : decimal(amount).neg();

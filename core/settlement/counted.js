@@ -9,8 +9,9 @@ import { invoiceNumberOf } from '../records/ids.js';
 
 const counterOf = ({ number, deviceCode }) => Number(number.slice(deviceCode.length + 1));
 
-function hasDeviceNumber(invoice) {
-  if (!invoice.deviceCode || !invoice.number) return false;
+// Two phones that reverse one invoice make one record under two numbers, so a reversal goes by id.
+function goesByNumber(invoice) {
+  if (!invoice.deviceCode || !invoice.number || invoice.reversesId) return false;
   const counter = counterOf(invoice);
   const isCounter = Number.isSafeInteger(counter) && counter >= 0;
   return isCounter && invoice.number === invoiceNumberOf(invoice.deviceCode, counter);
@@ -50,7 +51,7 @@ export function recordsBehind(employee, statement) {
 export function nameRecords({ readings, invoices, movements }) {
   const [inRuns, others] = partition(
     invoices,
-    (invoice) => invoice.revision === 1 && hasDeviceNumber(invoice),
+    (invoice) => invoice.revision === 1 && goesByNumber(invoice),
   );
   return {
     readings: revisionsOf(readings),
@@ -63,7 +64,7 @@ export function nameRecords({ readings, invoices, movements }) {
 /** Gives `(entity, record)` → the revision at which it was counted, or undefined if it was not. */
 export function countedRevisions(counted) {
   const numbers = new Set(numbersIn(counted.invoiceRuns));
-  const isInRuns = (record) => numbers.has(record.number) && hasDeviceNumber(record);
+  const isInRuns = (record) => numbers.has(record.number) && goesByNumber(record);
   return (entity, record) => counted[entity][record.id] ?? (isInRuns(record) ? 1 : undefined);
 }
 

@@ -1,5 +1,7 @@
+import { decimal } from '../money.js';
 import { lineIdOf, settlementIdOf } from '../records/ids.js';
 import { withoutBlanks } from '../records/index.js';
+import { asOfRevision } from '../records/revisions.js';
 import { nameRecords, recordsBehind } from './counted.js';
 import { figuresOf } from './figures.js';
 
@@ -49,3 +51,14 @@ export function countIn({ lines, currencies = [], slips = {}, shortageOutcome })
     shortageOutcome,
   };
 }
+
+/** The employee's readings as they stood when a settlement counted them. */
+export const readingsAsCounted = ({ counted, employeeId }, sheet) =>
+  sheet.readings
+    .filter(({ id }) => counted.readings[id])
+    .flatMap((reading) => asOfRevision(reading, counted.readings[reading.id]) ?? [])
+    .filter((reading) => reading.employeeId === employeeId);
+
+/** The word for a difference. */
+export const verdictOf = (difference) =>
+  ['shortage', 'balanced', 'surplus'][decimal(difference).cmp(0) + 1];

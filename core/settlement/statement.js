@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { decimal, fixed, LITRE_PLACES, litres, sum } from '../money.js';
@@ -6,10 +7,21 @@ import { employeeIdsOf, isSold } from '../records/sheet.js';
 import { priceByQty } from '../sales/pricing.js';
 import { isRunning, meteredQty } from '../shifts/meters.js';
 import { readingFinder } from './attribution.js';
-import { cashByCurrency } from './cash.js';
+import { cashByCurrency, hasMoved } from './cash.js';
 import { bySaleType, totalOf, totalsOf } from './totals.js';
 
-export const GAP_TOLERANCE = '0.5';
+const GAP_TOLERANCE = '0.5';
+const READING_FIGURES = [
+  'id',
+  'meterId',
+  'opening',
+  'closing',
+  'unitPrice',
+  'qty',
+  'testQty',
+  'invoiced',
+  'gap',
+];
 
 function readingStatement(reading, invoices, places) {
   const { net, total } = totalsOf(invoices, ['net', 'total'], places);
@@ -82,7 +94,7 @@ export function statementOf(sheet, master) {
   const readings = sortBy(sheet.readings, ['meterId', 'recordedAt', 'id']).map((reading) =>
     readingStatement(reading, byReading[reading.id] ?? [], base.decimals),
   );
-  const movements = sheet.movements.filter(({ state }) => state === 'saved');
+  const movements = sheet.movements.filter(hasMoved);
   const settledIds = sheet.settlements.map(({ employeeId }) => employeeId);
   const employees = uniq([...employeeIdsOf(sheet), ...settledIds]).map((employeeId) =>
     employeeStatement(employeeId, { readings, invoices, movements }, { master, base }),
@@ -97,6 +109,6 @@ export const employeeIn = (statement, employeeId) =>
 export const statementFigures = ({ employees }) => ({
   employees: employees.map(({ invoices, movements, readings, ...figures }) => ({
     ...figures,
-    readings: readings.map(({ invoices, edits, ...reading }) => reading),
+    readings: readings.map((reading) => pick(reading, READING_FIGURES)),
   })),
 });

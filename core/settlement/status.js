@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import { isZero } from '../money.js';
 import { isSold } from '../records/sheet.js';
+import { hasMoved } from './cash.js';
 import { COUNTED_ENTITIES, countedRevisions, recordsBehind } from './counted.js';
 import { settlementOf } from './record.js';
 
@@ -35,19 +36,27 @@ export function changesSince(settlement, employee, { sheet, statement }) {
 
 export const hasAnythingToSettle = ({ lines, movements }) => lines.length + movements.length > 0;
 
+/** Whether a shift can become `closed`: its meters are read, and everyone in it is settled. */
+export function isReadyToClose({ shift, readings, invoices, movements, settlements }) {
+  const settledIds = new Set(settlements.map(({ employeeId }) => employeeId));
+  const records = [...readings, ...invoices.filter(isSold), ...movements.filter(hasMoved)];
+  return shift.state === 'closing' && records.every(({ employeeId }) => settledIds.has(employeeId));
+}
+
 /**
  * Where an employee stands: `{ state, settlement, changes }`. The state is `nothingToSettle`,
- * `notStarted`, `counting`, `posted` or `needsRevision`.
+ * `notStarted`, `posted` or `needsRevision`.
  */
-export function standingOf(employee, { sheet, statement, isCounting = false }) {
+export function standingOf(employee, { sheet, statement }) {
   const settlement = settlementOf(sheet, employee.employeeId);
   if (settlement) {
     const changes = changesSince(settlement, employee, { sheet, statement });
     return { state: changes.length > 0 ? 'needsRevision' : 'posted', settlement, changes };
   }
-  if (!hasAnythingToSettle(employee)) return { state: 'nothingToSettle', changes: [] };
-  return { state: isCounting ? 'counting' : 'notStarted', changes: [] };
+  return { state: hasAnythingToSettle(employee) ? 'notStarted' : 'nothingToSettle', changes: [] };
 }
+
+export const isOutstanding = ({ state }) => state === 'notStarted' || state === 'needsRevision';
 
 /** The other phones whose sales may not all be here: their sign-offs, with the count `missing`. */
 export function awaitedPhones({ signOffs, invoices }, ownDeviceCode) {

@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues.js';
 import { moveCash } from '../../phone/cash.js';
 import { masterOf } from '../../phone/phone.js';
 import { addTestLitres } from '../../phone/readings.js';
-import { keptCount, postSettlement } from '../../phone/settle.js';
+import { postSettlement, stateOnPhone } from '../../phone/settle.js';
 import { closeAt, openAt, pay, runningIn, sell } from '../../testing/phone.js';
 import { BLANK_FORM, revisionForm, withMeterSales } from '../count.js';
 import { employeeIn, statementOf } from '../statement.js';
@@ -13,8 +13,9 @@ export async function viewOf(phone, shift, employeeId = 'e1') {
   const sheet = await phone.store.loadSheet(shift.id);
   const statement = statementOf(sheet, masterOf(phone.store));
   const employee = employeeIn(statement, employeeId);
-  const isCounting = Boolean(keptCount(phone.store, sheet, employeeId));
-  return { sheet, statement, employee, ...standingOf(employee, { sheet, statement, isCounting }) };
+  const standing = standingOf(employee, { sheet, statement });
+  const state = stateOnPhone(phone.store, sheet, employeeId, standing.state);
+  return { sheet, statement, employee, ...standing, state };
 }
 
 /** A form with drawers typed as `{ sar: '186.40' }`. */
