@@ -19,3 +19,9 @@ export function lineIdOf(parentId, index) {
 
 export const invoiceNumberOf = (deviceCode, counter) =>
   `${deviceCode}-${String(counter).padStart(4, '0')}`;
+
+/** What tells two numbers apart, however they are typed: `d03-142` is `D03` and 142. */
+export function numberParts(number) {
+  const [, prefix, digits] = /^([^]*?)[\s-]*(\d*)$/.exec(number);
+  return { prefix: prefix.toUpperCase(), counter: Number(digits) };
+}

@@ -2,7 +2,9 @@ import CRC32 from 'crc-32';
 
 const CHECKSUM_END = '["00000000",'.length;
 
-const opening = (json) => `["${(CRC32.str(json) >>> 0).toString(16).padStart(8, '0')}",`;
+export const checksumOf = (text) => (CRC32.str(text) >>> 0).toString(16).padStart(8, '0');
+
+const opening = (json) => `["${checksumOf(json)}",`;
 
 /** One line of JSON that carries its own checksum: `["crc32",value]`. */
 export function encodeLine(value) {
@@ -17,7 +19,7 @@ export function decodeLine(line) {
   return isWhole ? JSON.parse(json) : undefined;
 }
 
-// The break comes first, so that a line appended after a torn one stands alone.
-export const joinLines = (lines) => `\n${lines.join('\n')}`;
+// A break at each end keeps these lines apart from a torn append before or after them.
+export const joinLines = (lines) => `\n${lines.join('\n')}\n`;
 
 export const splitLines = (text) => text.split('\n').filter(Boolean);

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp.js';
 import noop from 'lodash/noop.js';
-import { decodeLine, encodeLine, joinLines, splitLines } from './lines.js';
+import { decodeLine, encodeLine, joinLines } from './lines.js';
 
 // Files cannot be flushed, but a phone writes them out by itself within a minute. The log keeps
 // each line for five times as long. No one step of the clock counts for more than a minute, so a
@@ -10,30 +10,43 @@ const LONGEST_STEP_MS = 60_000;
 const ROW_LENGTH = 500_000;
 
 /**
- * Reads the rows that belong to finished commits. A commit ends with a seal, which names its first
- * row, and tells how long the rows up to `waitingFor` have been in the files.
+ * A row's head names the lines in its text. The last head of a commit also has the seal, which
+ * names the commit's first row and tells how long the rows up to `waitingFor` have been in files.
  */
-function readRows(rows) {
-  const found = { lines: [], damaged: [], seal: undefined, sealed: 0 };
+function readHeads(rows) {
+  const found = { logged: [], damaged: [], seal: undefined, sealed: 0 };
   let unsealed = [];
-  for (const { seq, text } of rows) {
-    for (const line of splitLines(text)) {
-      const value = decodeLine(line);
-      if (!value) found.damaged.push(line);
-      else if (value.volume) unsealed.push({ ...value, seq, text: line });
-      else {
-        for (const one of unsealed) if (one.seq >= value.first) found.lines.push(one);
-        Object.assign(found, { seal: value, sealed: seq });
-        unsealed = [];
-      }
+  for (const { seq, head } of rows) {
+    const { lines, seal } = decodeLine(head) ?? {};
+    if (!lines) found.damaged.push(head);
+    for (const [volume, generation, number] of lines ?? []) {
+      unsealed.push({ volume, generation, number, seq });
     }
+    if (!seal) continue;
+    for (const line of unsealed) if (line.seq >= seal.first) found.logged.push(line);
+    Object.assign(found, { seal, sealed: seq });
+    unsealed = [];
   }
   return found;
 }
 
+function inRows(lines) {
+  const rows = [];
+  let length = Infinity;
+  for (const line of lines) {
+    if (length > ROW_LENGTH) {
+      rows.push([]);
+      length = 0;
+    }
+    rows.at(-1).push(line);
+    length += line.text.length;
+  }
+  return rows;
+}
+
 /** The newest lines, kept where they can be flushed. A commit has happened once it is here. */
 export async function openLog(flushed, now) {
-  const { lines, damaged, ...last } = readRows(await flushed.read());
+  const { logged, damaged, ...last } = readHeads(await flushed.heads());
   let { seal, sealed } = last;
 
   /** The next commit's seal. `settled` is the last row that the files are by now sure to hold. */
@@ -46,33 +59,28 @@ export async function openLog(flushed, now) {
     return { ...next, settled: seal.waitingFor, waitingFor: sealed, waited: 0 };
   }
 
-  async function putRows(texts, closing) {
-    let seq = closing.first;
-    let row = '';
-    for (const text of texts) {
-      if (row.length > ROW_LENGTH) {
-        await flushed.put(seq, row);
-        seq += 1;
-        row = '';
-      }
-      row += joinLines([text]);
-    }
-    await flushed.put(seq, row + joinLines([encodeLine(closing)]));
-    return seq;
+  function putRow(seq, row, closing) {
+    const lines = row.map(({ volume, generation, number }) => [volume, generation, number]);
+    const text = joinLines(row.map((line) => line.text));
+    return flushed.put(seq, encodeLine({ lines, seal: closing }), text);
   }
 
-  async function append(texts, closing) {
+  async function append(lines, closing) {
+    const rows = inRows(lines);
     try {
-      sealed = await putRows(texts, closing);
-      seal = closing;
+      for (const [index, row] of rows.entries()) {
+        await putRow(closing.first + index, row, row === rows.at(-1) ? closing : undefined);
+      }
     } catch (error) {
       // A row can be stored though its write reported a failure. It must not come back at start.
       await flushed.keep(0, sealed).catch(noop);
       throw error;
     }
+    seal = closing;
+    sealed += rows.length;
     // Rows that could not be dropped are harmless, and go with the next ones.
-    if (closing.settled) await flushed.keep(closing.settled + 1, sealed).catch(noop);
+    if (seal.settled) await flushed.keep(seal.settled + 1, sealed).catch(noop);
   }
 
-  return { log: { nextSeal, append }, lines, damaged };
+  return { logged, damaged, nextSeal, append, textOf: flushed.text };
 }

@@ -1,48 +1,48 @@
 import { ENTITIES } from '../records/index.js';
 import { queueItemFor } from '../sync/queue.js';
-import { isForServer } from './records.js';
+import { highestCounter, isForServer } from './records.js';
 import { beginTransaction } from './transaction.js';
 import { INDEX, shiftIdIn, shiftVolume, STATE } from './volume.js';
 
+// More sales than a phone can make before its files catch up with its log.
+const NUMBERS_SKIPPED = 100;
+
+/** Has the next sync compare every shift with the server's, and fill in what either lacks. */
+export const compareWithServer = (tx) => tx.set('syncPlaces', undefined);
+
 /** Every shift is also in its own file. */
-async function rebuildIndex(volumes, changes) {
+async function indexOfFiles(volumes) {
+  const changes = [];
   for (const name of volumes.names().filter(shiftIdIn)) {
     const volume = await volumes.read(name);
     const [shift] = volume.list('shifts');
     if (shift) changes.push(['shifts', shift.id, shift]);
     else if (!volume.isDamaged) changes.push(['shifts', shiftIdIn(name)]);
   }
+  return changes;
 }
 
 async function recoverCounter(volumes, tx, checkpoint) {
   const state = volumes.held.get(STATE);
   const device = state.get('values', 'device') ?? checkpoint?.device;
   if (!device) return;
-  const prefix = `${device.code}-`;
-  let counter = Math.max(
-    state.get('values', 'invoiceCounter') ?? 0,
-    checkpoint?.invoiceCounter ?? 0,
-  );
+  const counters = [state.get('values', 'invoiceCounter') ?? 0, checkpoint?.invoiceCounter ?? 0];
   for (const name of volumes.names().filter(shiftIdIn)) {
-    for (const { number } of (await volumes.read(name)).list('invoices')) {
-      if (number?.startsWith(prefix))
-        counter = Math.max(counter, Number(number.slice(prefix.length)) || 0);
-    }
+    counters.push(highestCounter((await volumes.read(name)).list('invoices'), device));
   }
   tx.set('device', device);
-  tx.set('invoiceCounter', counter);
+  tx.set('invoiceCounter', Math.max(...counters) + (volumes.isLogDamaged ? NUMBERS_SKIPPED : 0));
 }
 
 /** Sending a record again is harmless, where a queue item that is lost would lose a sale. */
-async function queueAgain(volumes, tx, checkpoint) {
+async function queueAgain(volumes, tx, names) {
   const state = volumes.held.get(STATE);
-  const names = checkpoint?.queuedShiftIds.map(shiftVolume) ?? volumes.names();
-  for (const name of new Set([...names, ...volumes.held.keys()].filter(shiftIdIn))) {
+  for (const name of new Set(names.filter(shiftIdIn))) {
     const volume = await volumes.read(name);
     for (const entity of ENTITIES) {
       for (const record of volume.list(entity).filter((one) => isForServer(entity, one))) {
         const item = queueItemFor(entity, record, { authorId: record.authorId });
-        tx.enqueue({ ...item, ...state.get('queue', item.id), sent: true });
+        tx.enqueue({ ...item, ...state.get('queue', item.id), shiftId: item.shiftId, sent: true });
       }
     }
   }
@@ -50,23 +50,27 @@ async function queueAgain(volumes, tx, checkpoint) {
 
 function dropItemsOfLostRecords({ held }, tx) {
   for (const { id, entity, entityId, shiftId } of held.get(STATE).list('queue')) {
-    const volume = held.get(shiftVolume(shiftId));
-    if (volume.isDamaged && entity !== 'shifts' && !volume.get(entity, entityId)) tx.dequeue(id);
+    const places = [held.get(shiftVolume(shiftId)), held.get(INDEX)];
+    if (!places.some((volume) => volume.get(entity, entityId))) tx.dequeue(id);
   }
 }
 
-/** The changes that make the volumes agree again, after damage was found in those held at start. */
-export async function repair(volumes) {
+/** The changes that make the volumes held at start agree again. None, if none is damaged. */
+export async function repairsOf(volumes) {
   const { tx, changes } = beginTransaction(() => undefined);
-  const index = volumes.held.get(INDEX);
   for (const { name, isDamaged } of volumes.held.values()) if (isDamaged) changes.set(name, []);
+  if (changes.size === 0 && !volumes.isLogDamaged) return changes;
 
-  if (index.isDamaged) await rebuildIndex(volumes, changes.get(INDEX));
-  if (changes.has(STATE)) {
-    const checkpoint = index.get('notes', 'checkpoint');
-    await recoverCounter(volumes, tx, checkpoint);
-    await queueAgain(volumes, tx, index.isDamaged ? undefined : checkpoint);
-  }
+  const index = volumes.held.get(INDEX);
+  const isInDoubt = (name) => volumes.isLogDamaged || volumes.held.get(name).isDamaged;
   dropItemsOfLostRecords(volumes, tx);
+  if (isInDoubt(INDEX)) changes.set(INDEX, await indexOfFiles(volumes));
+  if (isInDoubt(STATE)) {
+    const checkpoint = index.get('notes', 'checkpoint');
+    const queued = !isInDoubt(INDEX) && checkpoint?.queuedShiftIds.map(shiftVolume);
+    await recoverCounter(volumes, tx, checkpoint);
+    await queueAgain(volumes, tx, queued || volumes.names());
+  }
+  compareWithServer(tx);
   return changes;
 }

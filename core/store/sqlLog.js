@@ -5,15 +5,16 @@ const SET_UP = `
   PRAGMA journal_size_limit = 4194304;
   PRAGMA synchronous = FULL;
   PRAGMA fullfsync = ON;
-  CREATE TABLE IF NOT EXISTS log (seq INTEGER PRIMARY KEY, text TEXT NOT NULL);
+  CREATE TABLE IF NOT EXISTS log (seq INTEGER PRIMARY KEY, head TEXT NOT NULL, text TEXT NOT NULL);
 `;
 
 /** The store's flushed log, on a SQLite connection's `exec`, `run` and `all`. */
 export async function openSqlLog({ exec, run, all }) {
   await exec(SET_UP);
   return {
-    read: async () => all('SELECT seq, text FROM log ORDER BY seq'),
-    put: async (seq, text) => run('INSERT OR REPLACE INTO log VALUES (?, ?)', [seq, text]),
+    heads: async () => all('SELECT seq, head FROM log ORDER BY seq', []),
+    text: async (seq) => (await all('SELECT text FROM log WHERE seq = ?', [seq]))[0]?.text,
+    put: async (...row) => run('INSERT OR REPLACE INTO log VALUES (?, ?, ?)', row),
     keep: async (first, last) => run('DELETE FROM log WHERE seq < ? OR seq > ?', [first, last]),
   };
 }

@@ -1,10 +1,11 @@
 import noop from 'lodash/noop.js';
 import orderBy from 'lodash/orderBy.js';
 import { SHEET_TABLES } from '../records/sheet.js';
-import { repair } from './repair.js';
+import { addDigests, loadDigests } from './digest.js';
+import { compareWithServer, repairsOf } from './repair.js';
 import { beginTransaction } from './transaction.js';
 import { INDEX, MASTER, shiftIdIn, shiftVolume, STATE, volumeOfValue } from './volume.js';
-import { openVolumes } from './volumes.js';
+import { failingAs, openVolumes } from './volumes.js';
 
 const CACHED_SHEETS = 12;
 
@@ -33,13 +34,14 @@ function sheetOf(shift, volume) {
  * The phone's tables. Reads give committed state, as objects that keep their identity until they
  * change. Shifts that are not closed, or have records in the queue, are always loaded.
  *
- * `files` has `read`, `append`, `write`, `remove` and `list`. `flushed` has `read()`,
- * `put(seq, text)` and `keep(first, last)`, and what it has taken survives a power cut.
+ * `files` has `read`, `append`, `write`, `remove` and `list`. `flushed` has `heads()`,
+ * `text(seq)`, `put(seq, head, text)` and `keep(first, last)`, and survives a power cut.
  */
 export async function openStore({ files, flushed, now }) {
   const listeners = new Set();
   const notify = () => [...listeners].forEach((listener) => listener());
-  const volumes = await openVolumes({ files, flushed, now }, notify);
+  let onDamage = noop;
+  const volumes = await openVolumes({ files, flushed, now }, () => onDamage());
   const { held } = volumes;
   const index = await volumes.hold(INDEX);
   const state = await volumes.hold(STATE);
@@ -81,7 +83,7 @@ export async function openStore({ files, flushed, now }) {
     return sheetOf(shiftOf(shiftId), volume);
   }
 
-  async function runCommit(work, onProgress) {
+  async function runCommit(work) {
     const { tx, changes } = beginTransaction(get);
     isCommitting = true;
     try {
@@ -90,7 +92,8 @@ export async function openStore({ files, flushed, now }) {
       for (const [table, , item] of changes.get(STATE) ?? []) {
         if (table === 'queue' && item) await volumes.hold(shiftVolume(item.shiftId));
       }
-      await volumes.write(changes, { checkpoint, onProgress });
+      await addDigests(volumes, changes);
+      await volumes.write(changes, checkpoint);
       // Apart from the commit, so that a listener's fault cannot make a saved sale look failed.
       Promise.resolve().then(notify);
       return result;
@@ -100,6 +103,13 @@ export async function openStore({ files, flushed, now }) {
     }
   }
 
+  /** Runs `work(tx)` when no other commit is running, and writes all of its changes or none. */
+  function commit(work) {
+    const result = lastCommit.then(() => runCommit(work));
+    lastCommit = result.catch(noop);
+    return result;
+  }
+
   async function holdShiftsInUse() {
     const unclosed = index.list('shifts').filter(isUnclosed);
     const inUse = [...unclosed.map(({ id }) => id), ...queuedShiftIds()];
@@ -107,14 +117,13 @@ export async function openStore({ files, flushed, now }) {
   }
 
   await holdShiftsInUse();
-  // Reading a volume finds out which of the log's lines its file lacks.
-  for (const name of volumes.recentNames()) await volumes.read(name);
-  if ([...held.values()].some((volume) => volume.isDamaged)) {
-    await volumes.write(await repair(volumes), { checkpoint });
-    await holdShiftsInUse();
-  }
+  const repairs = await repairsOf(volumes);
+  if (repairs.size > 0) await volumes.write(repairs, checkpoint).then(holdShiftsInUse);
+  onDamage = () => commit(compareWithServer).catch(notify);
+  volumes.checkFiles();
 
   return {
+    commit,
     get,
     value,
     shifts: () => newestFirst(index.list('shifts')),
@@ -122,17 +131,12 @@ export async function openStore({ files, flushed, now }) {
     loadSheet: (shiftId) => fetchSheet(shiftId, volumes.hold),
     /** For scans of the history: the sheet is not kept in memory. */
     readSheet: (shiftId) => fetchSheet(shiftId, volumes.read),
+    loadDigests: () => loadDigests(volumes),
     queue: () => state.list('queue'),
     queueItem: (id) => state.get('queue', id),
     /** Each file that was found damaged and set aside: `{ file, part, shiftId }`. */
-    damage: volumes.damage,
-
-    /** Runs `work(tx)` when no other commit is running, and writes all of its changes or none. */
-    commit(work, { onProgress } = {}) {
-      const result = lastCommit.then(() => runCommit(work, onProgress));
-      lastCommit = result.catch(noop);
-      return result;
-    },
+    damage: volumes.damage.reports,
+    dismissDamage: () => volumes.damage.dismiss().then(notify, failingAs('writeFailed')),
 
     subscribe(listener) {
       listeners.add(listener);

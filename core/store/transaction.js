@@ -1,5 +1,6 @@
 import { fail } from '../errors.js';
 import { shiftIdOf } from '../records/index.js';
+import { SHEET_TABLES } from '../records/sheet.js';
 import { INDEX, shiftVolume, STATE, volumeOfValue } from './volume.js';
 
 const FIT_FOR_FILE_NAME = /^[\w-]{1,64}$/;
@@ -13,12 +14,16 @@ export function beginTransaction(stored) {
     changes.get(volume).push(value === undefined ? [table, key] : [table, key, value]);
   }
 
-  function changeRecord(entity, record, value) {
+  function changeInShift(entity, record, value) {
     const shiftId = shiftIdOf(entity, record);
     if (!FIT_FOR_FILE_NAME.test(shiftId ?? '')) {
       fail('invalidRecord', { field: 'shiftId', detail: 'expected a uuid' });
     }
     change(shiftVolume(shiftId), entity, record.id, value);
+  }
+
+  function changeRecord(entity, record, value) {
+    changeInShift(entity, record, value);
     if (entity === 'shifts') change(INDEX, entity, record.id, value);
   }
 
@@ -33,6 +38,16 @@ export function beginTransaction(stored) {
     enqueue: (item) => change(STATE, 'queue', item.id, item),
     dequeue: (id) => change(STATE, 'queue', id),
     set: (key, value) => change(volumeOfValue(key), 'values', key, value),
+
+    // More closed sheets than fit in memory can still arrive as one: each is staged, unseen, by a
+    // commit of its own, and a last commit adopts them all.
+    stage(sheet) {
+      changeInShift('shifts', sheet.shift, sheet.shift);
+      for (const table of SHEET_TABLES) {
+        for (const record of sheet[table]) changeInShift(table, record, record);
+      }
+    },
+    adopt: (shift) => change(INDEX, 'shifts', shift.id, shift),
   };
 
   return { tx, changes };

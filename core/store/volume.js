@@ -53,6 +53,11 @@ export class Volume {
     return (this.lists[table] ??= Array.from(this.tables[table]?.values() ?? []));
   }
 
+  clear() {
+    this.tables = {};
+    this.lists = {};
+  }
+
   /** Whether a third of the file would be rows that were since replaced or removed. */
   isWastefulWith(changes, text) {
     if (this.length === 0 || this.characters + text.length < SMALL_FILE_LENGTH) return false;

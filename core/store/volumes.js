@@ -1,95 +1,89 @@
+import noop from 'lodash/noop.js';
 import { StationError } from '../errors.js';
-import { joinLines } from './lines.js';
+import { trackDamage } from './damage.js';
+import { checksumOf, joinLines } from './lines.js';
 import { openLog } from './log.js';
 import { openShelf } from './shelf.js';
 import { INDEX } from './volume.js';
 
-const failingAs = (code) => (cause) => {
+/** For a promise's `catch`: turns a fault of the device into a refusal that people can act on. */
+export const failingAs = (code) => (cause) => {
   throw Object.assign(new StationError(code), { cause });
 };
 
-async function openDisk({ files, flushed, now }, onChange) {
-  const { log, lines, damaged } = await openLog(flushed, now);
-  const shelf = await openShelf(files, lines, onChange);
-  if (damaged.length > 0) await shelf.setAside('log', 1, joinLines(damaged));
-  const grown = new Map(lines.map((line) => [line.volume, [line.generation, line.number]]));
-  return { log, shelf, grown };
-}
-
 /** Reads volumes, holds some of them in memory, and writes to any number of them as one. */
-export async function openVolumes(storage, onChange) {
-  // `grown` has the sizes that the index has not been told of yet.
-  const { log, shelf, grown } = await openDisk(storage, onChange).catch(failingAs('readFailed'));
+export async function openVolumes({ files, flushed, now }, onDamage) {
+  const opening = Promise.all([openLog(flushed, now), files.list()]);
+  const [log, fileNames] = await opening.catch(failingAs('readFailed'));
+  const damage = trackDamage(files, fileNames, onDamage);
+  const shelf = openShelf({ files, fileNames, log, setAside: damage.setAside });
+  const badHeads = joinLines(log.damaged);
+  const isLogDamaged =
+    log.damaged.length > 0 && (await damage.setAside('log', checksumOf(badHeads), badHeads));
+
   const held = new Map();
   const reading = new Map();
+  const toHold = new Set();
+  // The last line of each volume that has grown since the index was told.
+  const grown = new Map(log.logged.map((line) => [line.volume, [line.generation, line.number]]));
 
-  // Readers of one volume share one read, so that none can finish late with an older state.
-  function read(name) {
-    if (held.has(name)) return held.get(name);
-    if (!reading.has(name)) {
-      const [generation, length] = held.get(INDEX)?.get('sizes', name) ?? [];
-      const volume = shelf.read(name, generation && { generation, length });
-      reading.set(
-        name,
-        volume.catch(failingAs('readFailed')).finally(() => reading.delete(name)),
-      );
+  async function readFromShelf(name) {
+    const [generation, number] = held.get(INDEX)?.get('ends', name) ?? [];
+    try {
+      const volume = await shelf.read(name, generation && { generation, number });
+      if (toHold.has(name)) held.set(name, volume);
+      return volume;
+    } finally {
+      reading.delete(name);
+      toHold.delete(name);
     }
+  }
+
+  // Readers of one volume share one read, so that no file is read while a commit adds to it.
+  async function read(name) {
+    if (held.has(name)) return held.get(name);
+    if (!reading.has(name)) reading.set(name, readFromShelf(name).catch(failingAs('readFailed')));
     return reading.get(name);
   }
 
   /** Reads a volume and keeps it in `held`, where the last one used comes last. */
-  async function hold(name) {
-    const found = held.get(name) ?? (await read(name));
-    const volume = held.get(name) ?? found;
-    held.delete(name);
-    held.set(name, volume);
-    return volume;
+  function hold(name) {
+    const volume = held.get(name);
+    if (held.delete(name)) held.set(name, volume);
+    else toHold.add(name);
+    return read(name);
   }
 
   /**
-   * Before the log drops any rows, the index notes how long each file is and what `checkpoint`
+   * Before the log drops any rows, the index notes where each file ends and what `checkpoint`
    * gives. A file that later loses its end is then known to be damaged, and can be repaired.
    */
   function addCheckpoint(changes, checkpoint) {
-    const sizes = Array.from(grown, ([name, size]) => ['sizes', name, size]);
+    const ends = Array.from(grown, ([name, end]) => ['ends', name, end]);
     const own = changes.get(INDEX) ?? [];
-    changes.set(INDEX, [...own, ...sizes, ['notes', 'checkpoint', checkpoint()]]);
+    changes.set(INDEX, [...own, ...ends, ['notes', 'checkpoint', checkpoint()]]);
   }
 
-  /** Writes changes by volume name. `onProgress(fraction)` is awaited between the volumes. */
-  async function write(changes, { checkpoint, onProgress }) {
+  /** Writes changes, given by volume name. Memory follows the log, and the files follow memory. */
+  async function write(changes, checkpoint) {
+    for (const name of changes.keys()) await hold(name);
     const seal = log.nextSeal(shelf.isBehind());
     if (seal.settled) addCheckpoint(changes, checkpoint);
-    let steps = 0;
-    const step = onProgress && (() => onProgress(Math.min(1, (steps += 1) / (2 * changes.size))));
-
-    const lines = [];
-    for (const [name, own] of changes) {
-      lines.push((await hold(name)).lineFor(own));
-      await step?.();
-    }
-    await log
-      .append(
-        lines.map((line) => line.text),
-        seal,
-      )
-      .catch(failingAs('writeFailed'));
+    const lines = Array.from(changes, ([name, own]) => held.get(name).lineFor(own));
+    await log.append(lines, seal).catch(failingAs('writeFailed'));
 
     if (seal.settled) grown.clear();
     for (const line of lines) {
       held.get(line.volume).apply(line, changes.get(line.volume));
       grown.set(line.volume, [line.generation, line.number]);
     }
-    await shelf.file(lines, step);
+    await shelf.file(lines);
   }
 
-  return {
-    held,
-    read,
-    hold,
-    write,
-    names: shelf.names,
-    damage: shelf.damage,
-    recentNames: () => [...grown.keys()],
-  };
+  /** Finds out which of the log's lines the files lack. Until then the log drops nothing. */
+  async function checkFiles() {
+    for (const name of shelf.uncheckedNames()) await read(name).catch(noop);
+  }
+
+  return { held, read, hold, write, checkFiles, damage, isLogDamaged, names: shelf.names };
 }

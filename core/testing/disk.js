@@ -1,4 +1,6 @@
-import { seededRandom } from './random.js';
+import noop from 'lodash/noop.js';
+import sortBy from 'lodash/sortBy.js';
+import { seededRandom } from '../sample/dice.js';
 
 /** How long a phone may keep written bytes in memory before they reach its flash. */
 export const WRITE_BACK_MS = 35_000;
@@ -129,13 +131,17 @@ export function createDisk({ seed = 1, now = () => 0, flushes = true } = {}) {
         ),
       },
       flushed: {
-        read: whileAlive(() =>
-          Array.from(visible.rows, ([seq, text]) => ({ seq, text })).sort((a, b) => a.seq - b.seq),
+        heads: whileAlive(() =>
+          sortBy(
+            Array.from(visible.rows, ([seq, { head }]) => ({ seq, head })),
+            'seq',
+          ),
         ),
+        text: whileAlive((seq) => visible.rows.get(seq)?.text),
         put: writing(
           'flushed',
-          (seq, text) => changeRows((rows) => rows.set(seq, text)),
-          () => {},
+          (seq, head, text) => changeRows((rows) => rows.set(seq, { head, text })),
+          noop,
         ),
         keep: writing('flushed', (first, last) =>
           changeRows((rows) =>

@@ -12,7 +12,7 @@ async function connect() {
     const flushed = await openSqlLog({
       exec: (sql) => db.execAsync(sql),
       run: (sql, values) => db.runAsync(sql, values),
-      all: (sql) => db.getAllAsync(sql),
+      all: (sql, values) => db.getAllAsync(sql, values),
     });
     // Goes through every page, so that damage shows now and not in the middle of a sale.
     await db.getAllAsync('SELECT sum(length(text)) FROM log');
@@ -32,7 +32,7 @@ export async function openFlushedLog() {
     logFolder().rename(setAsideAs);
     const flushed = await connect();
     // A row with no checksum makes the store report the damage, and carry on from its files.
-    await flushed.put(0, setAsideAs);
+    await flushed.put(0, setAsideAs, '');
     return flushed;
   }
 }

@@ -1,7 +1,7 @@
 import { fail } from '@fuel-station/core/errors.js';
 import { openDB } from 'idb';
 
-const ROWS = 'rows';
+const STORES = ['heads', 'texts'];
 // Long enough for a page that is being reloaded to let go.
 const LOCK_WAIT_MS = 2000;
 
@@ -24,21 +24,24 @@ export async function openFlushedLog() {
   // Asks the browser not to clear unsynced sales when it runs short of space.
   navigator.storage.persist();
   const db = await openDB('log', 1, {
-    upgrade: (created) => created.createObjectStore(ROWS, { keyPath: 'seq' }),
+    upgrade: (created) => STORES.forEach((store) => created.createObjectStore(store)),
   });
 
   async function flush(requestsOn) {
-    const tx = db.transaction(ROWS, 'readwrite', { durability: 'strict' });
-    await Promise.all([...requestsOn(tx.store), tx.done]);
+    const tx = db.transaction(STORES, 'readwrite', { durability: 'strict' });
+    await Promise.all([...requestsOn(STORES.map((store) => tx.objectStore(store))), tx.done]);
   }
 
   return {
-    read: () => db.getAll(ROWS),
-    put: (seq, text) => flush((rows) => [rows.put({ seq, text })]),
-    keep: (first, last) =>
-      flush((rows) => [
-        rows.delete(IDBKeyRange.upperBound(first, true)),
-        rows.delete(IDBKeyRange.lowerBound(last, true)),
-      ]),
+    heads: () => db.getAll('heads'),
+    text: (seq) => db.get('texts', seq),
+    put: (seq, head, text) =>
+      flush(([heads, texts]) => [heads.put({ seq, head }, seq), texts.put(text, seq)]),
+    keep(first, last) {
+      const outside = [IDBKeyRange.upperBound(first, true), IDBKeyRange.lowerBound(last, true)];
+      return flush((stores) =>
+        stores.flatMap((store) => outside.map((keys) => store.delete(keys))),
+      );
+    },
   };
 }

@@ -10,7 +10,7 @@ export async function openDatabaseAsync(name, _options, folderUri) {
   flash.databases.push(db);
   return {
     execAsync: async (sql) => void db.exec(sql),
-    getAllAsync: async (sql) => db.prepare(sql).all(),
+    getAllAsync: async (sql, values = []) => db.prepare(sql).all(...values),
     closeAsync: async () => void db.close(),
     async runAsync(sql, values) {
       if (flash.isFull) throw new Error('Error code 13: database or disk is full');
