@@ -10,6 +10,7 @@ import { requireOpenYear } from '#core/shifts/calendar.js';
 import { mayPostOn } from '../journal/dates.js';
 import { flagged } from './rules/flags.js';
 import { RULES } from './rules/index.js';
+import { closeIfSettled } from './rules/shifts.js';
 
 const isRepeat = ({ outcome }) => outcome === 'same' || outcome === 'stale';
 
@@ -103,5 +104,6 @@ export function accept(entity, sent, intake) {
   if (isEqual(record, sent)) desk.put(entity, sent);
   else desk.put(entity, record, digestOf(sent));
   for (const other of others) desk.put(entity, other);
+  if (entity === 'settlements' || sent.state === 'closing') closeIfSettled(shift.id, desk);
   return 'stored';
 }

@@ -74,6 +74,11 @@ async function neighboursOf(trx, master, desk, sends) {
   return found.flat();
 }
 
+function needsInvoices({ entity, shiftId, record }, desk) {
+  const mayBeSettled = record.state === 'closing' && desk.sheet(shiftId)?.settlements.length > 0;
+  return entity === 'settlements' || record.reversesId || mayBeSettled;
+}
+
 /** A desk for what was sent. Its sheets have their invoices only where a rule needs those. */
 export async function openDesk(trx, master, sends) {
   const desk = createDesk();
@@ -89,9 +94,7 @@ export async function openDesk(trx, master, sends) {
   const shiftIds = [...shiftIdsOf(stored), ...neighbours];
   desk.holdRows(await whereAmong(rows.where('entity', 'in', SMALL_TABLES), 'shiftId', shiftIds));
 
-  const counting = parsed.filter(
-    ({ entity, record }) => entity === 'settlements' || record.reversesId,
-  );
+  const counting = parsed.filter((send) => needsInvoices(send, desk));
   const invoices = rows.where('entity', '=', 'invoices');
   desk.holdRows(await whereAmong(invoices, 'shiftId', shiftIdsOf(counting)));
 

@@ -15,21 +15,22 @@ import { openDesk, saveDesk } from './desk.js';
 import { metersMovedOn } from './meters.js';
 import { noteRefusals } from './refusals.js';
 
-const WAITS = ['awaitingRecord', 'earlierShiftOpen'];
+const WAITS = ['awaitingRecord', 'earlierShiftOpen', 'serverError'];
 const CONFLICTS = ['editedElsewhere', 'recordMoved', 'invoiceStored', 'alreadyReversed'];
 
-/** What `work` gives, or the refusal that it throws. Any other failure undoes the transaction. */
-function attempt(work) {
+/** What `work` gives, or its `error`. A fault of ours holds up that one record, not its batch. */
+function attempt(log, work) {
   try {
     return work();
   } catch (error) {
     if (error instanceof StationError) return { error };
-    throw error;
+    log.error(error);
+    return { error: new StationError('serverError') };
   }
 }
 
-function parse({ entity, record: body }) {
-  const { record, error } = attempt(() => ({ record: parseRecord(entity, body) }));
+function parse({ entity, record: body }, log) {
+  const { record, error } = attempt(log, () => ({ record: parseRecord(entity, body) }));
   const shiftId = record ? shiftIdOf(entity, record) : uuid.safeParse(body?.shiftId).data;
   return { entity, body, id: (record ?? body)?.id, shiftId, record, error };
 }
@@ -55,13 +56,13 @@ function refusalOf({ code, message: reason, params }, { entity, id }, { desk, us
   };
 }
 
-function resultOf(send, intake, { vet, cursor }) {
+function resultOf(send, intake, { vet, log, cursor }) {
   const { entity, id, record: sent } = send;
   const decide = () => {
     vet?.(entity, sent);
     return { outcome: accept(entity, sent, intake) };
   };
-  const { outcome, error } = send.error ? send : attempt(decide);
+  const { outcome, error } = send.error ? send : attempt(log, decide);
   if (error) return refusalOf(error, send, intake);
   const { record } = intake.desk.find(id);
   const result = { id, outcome, revision: record.revision, cursor };
@@ -73,14 +74,15 @@ function resultOf(send, intake, { vet, cursor }) {
  * `[{ entity, record }]` and posts them to the journal. Each gets its own result, and sees those
  * before it. `vet` may refuse a record before any rule does.
  */
-export async function ingest({ db, now, vet }, user, entries) {
-  const sends = entries.map(parse);
+export async function ingest({ db, now, vet, log = console }, user, entries) {
+  const sends = entries.map((entry) => parse(entry, log));
   return commit(db, async (trx, { seq, cursor }) => {
     const master = await currentMaster(trx);
     const desk = await openDesk(trx, master, sends);
     const stamp = { by: user.username, at: timestamp(now()) };
     const intake = { desk, master, user, stamp, creditGiven: new Map() };
-    for (const send of inWorkingOrder(sends)) send.result = resultOf(send, intake, { vet, cursor });
+    for (const send of inWorkingOrder(sends))
+      send.result = resultOf(send, intake, { vet, log, cursor });
 
     await saveDesk(trx, desk);
     await postChanges(trx, seq, { desk, master });

@@ -81,6 +81,19 @@ test('a batch has a result for each record, and a refusal blocks nothing behind 
   assert.equal((await balances()).employeeCash, '46.60');
 });
 
+test('an unexpected fault is logged, and holds up only the record that met it', async (t) => {
+  const { db, now, shift } = await withShift(t);
+  const batch = [bareInvoice(shift), bareInvoice(shift)];
+  const log = { error: t.mock.fn() };
+  const vet = (_, { id }) => assert.notEqual(id, batch[0].id);
+  const { results } = await ingest({ db, now, vet, log }, users.cashier, asInvoices(batch));
+  assert.deepEqual(
+    results.map(({ outcome }) => outcome),
+    ['wait', 'stored'],
+  );
+  assert.equal(log.error.mock.callCount(), 1);
+});
+
 test('a batch whose journal cannot be written stores nothing', async (t) => {
   const { app, db, shift, read } = await withShift(t);
   await db.schema.dropTable('journalEntries').execute();

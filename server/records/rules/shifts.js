@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { fail } from '#core/errors.js';
 import { isOpen } from '#core/records/sheet.js';
+import { isReadyToClose } from '#core/settlement/status.js';
 import { isRunning, stretchesOf } from '#core/shifts/meters.js';
 import { closingsOf, directionOf, holds, pumped } from './stretches.js';
 
@@ -85,4 +86,12 @@ export function admitShift(shift, context) {
   const earlier = standing('after');
   if (earlier) fail('earlierShiftOpen', { shiftId: earlier.shift.id });
   return [shift];
+}
+
+/** Where two phones each settled a part of a shift, only the server sees that it is done. */
+export function closeIfSettled(shiftId, desk) {
+  const sheet = desk.sheet(shiftId);
+  if (sheet.settlements.length > 0 && isReadyToClose(sheet)) {
+    desk.put('shifts', { ...sheet.shift, state: 'closed' });
+  }
 }
