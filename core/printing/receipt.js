@@ -1,6 +1,7 @@
 import uniq from 'lodash/uniq.js';
 import { decimal, negate } from '../money.js';
 import { isSold } from '../records/sheet.js';
+import { isolated } from './bidi.js';
 import { taxQrText } from './taxQr.js';
 import { section, ticket } from './ticket.js';
 
@@ -20,7 +21,7 @@ function wordsFor(invoice, company, { t, language }) {
     requiredName: (role) => uniq(languages.map((each) => nameIn(role, each))).join('\n'),
     requiredLabel(key, params) {
       const [label, note] = required(key, params);
-      return { label, note };
+      return { label, note: note && isolated(note) };
     },
   };
 }

@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
-import { inOneLine } from '../reports/view.js';
+import { inOneLine } from './bidi.js';
 import { documentOf, LARGEST_SCALE, markup } from './html.js';
 import {
   CHART,
@@ -40,7 +40,7 @@ function openingOf({ title, filters, figures, notes, trend }, pageEm, locale) {
 }
 
 /** Deals the tables' rows out over pages, each of which is a list of markup. */
-async function paginate(opening, tables, { widthEm, heightEm, onProgress }) {
+async function paginate(opening, tables, { widthEm, heightEm, step }) {
   const pages = [[opening.content]];
   let leftEm = heightEm - opening.heightEm;
   for (const table of tables) {
@@ -48,7 +48,7 @@ async function paginate(opening, tables, { widthEm, heightEm, onProgress }) {
     let rows = [];
     leftEm -= headEm;
     for (const line of table.lines) {
-      await onProgress?.();
+      await step();
       const next = row(line);
       if (next.heightEm > leftEm) {
         if (rows.length > 0) pages.at(-1).push(frame(rows));
@@ -64,21 +64,25 @@ async function paginate(opening, tables, { widthEm, heightEm, onProgress }) {
 }
 
 /** A report's view on A4, turned on its side if a table needs that. */
-export async function reportDocument(view, { printedBy, ...options }) {
-  const { locale } = options;
+export async function reportDocument(view, { printedBy, onProgress, locale, fonts }) {
+  // Each row is gone through twice: to measure it, and to place it.
+  const total = 2 * sumBy(view.tables, ({ rows }) => rows.length);
+  let done = 0;
+  const step = () => onProgress?.({ done: done++, total });
+
   const tables = [];
-  for (const table of view.tables) tables.push(await measureTable(table, options));
+  for (const table of view.tables) tables.push(await measureTable(table, { locale, step }));
   const fitsUpright = tables.every(({ wantedEm }) => wantedEm <= usableEm(PORTRAIT.widthMm));
   const paper = fitsUpright ? PORTRAIT : LANDSCAPE;
 
   const heading = inOneLine([view.company, view.title, printedBy]);
   const widthEm = usableEm(paper.widthMm);
   const headingEm = LINE * linesOf(heading, (3 / 4) * widthEm);
-  const room = { ...options, widthEm, heightEm: usableEm(paper.heightMm) - headingEm };
+  const room = { step, widthEm, heightEm: usableEm(paper.heightMm) - headingEm };
   const pages = await paginate(openingOf(view, widthEm, locale), tables, room);
   const body = pages.map((content, index) => {
     const place = locale.t('reports.page', { page: index + 1, pages: pages.length });
     return markup`<article><header><p>${heading}</p><p>${place}</p></header>${content}</article>`;
   });
-  return documentOf({ name: view.name, ...paper, style: REPORT_STYLE, body }, options);
+  return documentOf({ name: view.name, ...paper, style: REPORT_STYLE, body }, { locale, fonts });
 }

@@ -39,6 +39,6 @@ export const REPORT_STYLE = markup`
   th, td { padding: ${CELL.down}em ${CELL.across}em; text-align: start; vertical-align: top; }
   th { vertical-align: bottom; border-bottom: 0.1em solid; }
   tbody tr:nth-child(even) { background: ${FILL}; }
-  .figure { text-align: end; }
+  .figure { text-align: right; }
   td.figure { white-space: nowrap; }
   .totals td { font-weight: 700; background: #FFF; border-top: 0.1em solid; }`;

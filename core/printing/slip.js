@@ -1,6 +1,6 @@
 import { decimal, isZero } from '../money.js';
 import { SALE_TYPES } from '../records/fields.js';
-import { asOfRevision } from '../records/revisions.js';
+import { readingsAsCounted, verdictOf } from '../settlement/record.js';
 import { totalOf } from '../settlement/totals.js';
 import { stretchesOf } from '../shifts/meters.js';
 import { section, ticket } from './ticket.js';
@@ -30,11 +30,6 @@ function identitySection({ employeeId, postedAt, postedBy }, { sheet: { shift },
   ]);
 }
 
-const readingsAsCounted = ({ counted }, meterId, sheet) =>
-  stretchesOf(sheet.readings, meterId)
-    .filter(({ id }) => counted.readings[id])
-    .flatMap((reading) => asOfRevision(reading, counted.readings[reading.id]) ?? []);
-
 function meterSection(meterLine, settlement, { sheet, master, locale }) {
   const { t, name, number, litres } = locale;
   const { meterId, qty, testQty, invoicedQty, gapQty, gapOutcome, gapReason } = meterLine;
@@ -42,10 +37,12 @@ function meterSection(meterLine, settlement, { sheet, master, locale }) {
   const { line, plus, minus } = linesIn(litres, t);
   return section(
     [
-      ...readingsAsCounted(settlement, meterId, sheet).flatMap(({ opening, closing }) => [
-        onMeter.line('opening', opening),
-        closing && onMeter.line('closing', closing),
-      ]),
+      ...stretchesOf(readingsAsCounted(settlement, sheet), meterId).flatMap(
+        ({ opening, closing }) => [
+          onMeter.line('opening', opening),
+          closing && onMeter.line('closing', closing),
+        ],
+      ),
       line('metered', qty),
       minus('tested', testQty),
       minus('invoiced', invoicedQty),
@@ -85,7 +82,7 @@ function cashSection(cash, { master, locale: { t, money, signedMoney } }) {
 function resultSection({ types, netDifference, shortageOutcome }, { base, locale, inBase }) {
   const { t, moneyIn } = locale;
   const kinds = SLIP_KINDS.filter((kind) => !Object.values(types[kind]).every(isZero));
-  const result = ['shortage', 'balanced', 'surplus'][decimal(netDifference).cmp(0) + 1];
+  const result = verdictOf(netDifference);
   return section(
     [
       ...['cash', ...kinds].flatMap((kind) => [

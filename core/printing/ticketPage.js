@@ -18,9 +18,9 @@ const QR = 12;
 const SIGNATURE = 3.5;
 const MARGIN = 1.5;
 
-const styleFor = ({ printedMm, fontMm }) => markup`
-  body { width: ${printedMm}mm; margin: 0 auto; padding-top: ${MARGIN}em; color: #000;
-    font-size: ${fontMm}mm; line-height: ${LINE}; text-align: center; }
+const styleFor = ({ printedMm, fontMm }, paperMm) => markup`
+  body { width: ${(100 * printedMm) / paperMm}%; max-width: ${printedMm}mm; margin: 0 auto;
+    padding-top: ${MARGIN}em; font-size: ${fontMm}mm; line-height: ${LINE}; text-align: center; }
   h1, h2, h3, p, dt, dd { font-size: 1em; white-space: pre-line; }
   h1, .strong, .stamp { font-size: ${LARGE}em; font-weight: 700; }
   h2, .stamp, img, footer { margin-top: ${GAP}em; }
@@ -35,7 +35,7 @@ const styleFor = ({ printedMm, fontMm }) => markup`
   img { width: ${QR}em; height: ${QR}em; vertical-align: top; }
   .signature { margin-top: ${SIGNATURE}em; border-top: 0.06em solid; }`;
 
-const labelOf = ({ label, note }) => (note ? `${label}\n${note}` : label);
+const labelOf = ({ label, note }) => (note ? `${label} ${note}` : label);
 
 const lineMarkup = (line) =>
   markup`<dl class="${line.strong && 'strong'}"><dt>${labelOf(line)}</dt><dd>${line.value}</dd></dl>`;
@@ -80,10 +80,12 @@ function heightEm(ticket, paperEm) {
 /** A ticket as one page, `paperMm` wide and as long as it needs. */
 export async function ticketDocument(ticket, { paperMm, ...options }) {
   const paper = PAPERS[paperMm];
-  const heightMm = heightEm(ticket, paper.printedMm / paper.fontMm) * paper.fontMm;
-  const content = { name: ticket.name, style: styleFor(paper), body: await bodyOf(ticket) };
-  return documentOf(
-    { ...content, widthMm: paperMm, heightMm: Math.ceil(heightMm * LARGEST_SCALE) },
-    options,
-  );
+  const fontMm = paper.fontMm * LARGEST_SCALE;
+  const heightMm = Math.ceil(fontMm * heightEm(ticket, paper.printedMm / fontMm));
+  const content = {
+    name: ticket.name,
+    style: styleFor(paper, paperMm),
+    body: await bodyOf(ticket),
+  };
+  return documentOf({ ...content, widthMm: paperMm, heightMm }, options);
 }

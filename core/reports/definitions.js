@@ -79,8 +79,8 @@ const sales = {
         facts: [eachSale],
         sums: SALE_SUMS,
         columns: [
-          ...['number', 'createdAt', 'meterId', 'productId', 'employeeId', 'customerId', 'paidBy'],
-          ...['qty', 'unitPrice', 'net', 'tax', 'total'],
+          ...['number', 'createdAt', 'branchId', 'pointId', 'meterId', 'productId', 'employeeId'],
+          ...['customerId', 'paidBy', 'qty', 'unitPrice', 'net', 'tax', 'total'],
         ],
         lead: 'total',
       },

@@ -12,7 +12,7 @@ function shiftsInOrder(store) {
   });
 }
 
-async function addShifts(report, store, shifts, { followsMeters, onProgress }) {
+async function addShifts(report, store, shifts, { followsMeters, onProgress, signal }) {
   const lastAt = new Map();
   async function readingsBefore({ pointId }, earlierId) {
     if (!followsMeters || !earlierId) return [];
@@ -21,6 +21,7 @@ async function addShifts(report, store, shifts, { followsMeters, onProgress }) {
   }
   for (const [done, { shift, earlierId }] of shifts.entries()) {
     await onProgress?.({ done, total: shifts.length });
+    if (signal?.aborted) throw new Error('The report is no longer wanted.');
     const sheet = await store.readSheet(shift.id);
     // It may have been joined to another shift since the list was made.
     if (!sheet) continue;
@@ -43,9 +44,9 @@ async function serverPart(api, { subject, type, ...filters }, leftOut) {
 /**
  * A report, with its `coverage`. Given an `api`, the `server` adds up every shift but those with
  * records that are still to leave this phone, which adds them itself (`both`). Otherwise the
- * `phone` adds up all that it holds. `onProgress` is awaited before each shift.
+ * `phone` adds up all that it holds. `onProgress` is awaited before each shift, and `signal` ends the work.
  */
-export async function reportOnPhone({ store, user }, query, { api, onProgress } = {}) {
+export async function reportOnPhone({ store, user }, query, { api, ...pacing } = {}) {
   const master = masterOf(store);
   const scope = scopeOf(user, query, master);
   const shifts = shiftsInOrder(store).filter(({ shift }) => coversShift(scope, shift));
@@ -56,7 +57,7 @@ export async function reportOnPhone({ store, user }, query, { api, onProgress } 
   if (fromServer && unsynced.length === 0) return { ...fromServer, coverage: 'server' };
   const report = startReport(query, master);
   const { followsMeters } = reportFor(query);
-  await addShifts(report, store, fromServer ? unsynced : shifts, { followsMeters, onProgress });
+  await addShifts(report, store, fromServer ? unsynced : shifts, { followsMeters, ...pacing });
   if (fromServer) report.addResult(fromServer);
   return { ...report.result(), coverage: fromServer ? 'both' : 'phone' };
 }

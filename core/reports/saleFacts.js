@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { decimal, divide, isZero, sum } from '../money.js';
 import { placesOf } from './fields.js';
@@ -13,7 +14,7 @@ function typeOf(sale) {
   return sale.reversesId ? 'reversal' : 'invoice';
 }
 
-export const eachSale = ({ sales }) =>
+const saleRows = ({ sales }) =>
   sales().map((sale) => ({
     type: typeOf(sale),
     id: sale.id ?? sale.settlementId,
@@ -31,6 +32,8 @@ export const eachSale = ({ sales }) =>
     total: sale.total,
   }));
 
+export const eachSale = (sheet) => sortBy(saleRows(sheet), ['createdAt', 'number']);
+
 /** A shift's sales added up once, so that each of a report's tables has few facts to add. */
 export function salesByMeter(sheet, context) {
   const table = {
@@ -38,7 +41,7 @@ export function salesByMeter(sheet, context) {
     sums: SALE_SUMS,
     carry: ({ count = 0 }) => ({ count: count + 1 }),
   };
-  return groupRows(eachSale(sheet), table, context).map((fact) => ({
+  return groupRows(saleRows(sheet), table, context).map((fact) => ({
     ...fact,
     invoices: fact.type === 'invoice' && fact.count,
     meterSales: fact.type === 'meterSale' && fact.total,

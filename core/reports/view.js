@@ -1,15 +1,10 @@
 import { decimal } from '../money.js';
+import { inOneLine } from '../printing/bidi.js';
 import { cellText, isFigure, periodText, toneOf } from './cells.js';
 import { addsAcrossRows } from './fields.js';
 import { reportContext, reportFor } from './fold.js';
 import { totalsRow } from './tallies.js';
 import { trendOf } from './trend.js';
-
-/** Each part keeps its own direction, so that a Latin name cannot reorder an Arabic line. */
-export function inOneLine(texts) {
-  const parts = texts.filter(Boolean);
-  return parts.map((text) => (parts.length > 1 ? `\u2068${text}\u2069` : text)).join(' · ');
-}
 
 /** The filters in words. Here a query holds the `shift` itself, and not only its id. */
 export function describeFilters({ from, to, shift, ...query }, { master, locale }) {
@@ -35,7 +30,10 @@ function notesOn({ coverage, unsettledShifts, next, rows, rowCount }, { base, lo
   ].filter(Boolean);
 }
 
-function tableView(name, table, result, context) {
+// A column that a filter has fixed would say the same in every row.
+const worthShowing = (columns, query) => columns.filter((field, i) => i === 0 || !query[field]);
+
+function tableView(name, table, { query, result }, context) {
   const { t } = context.locale;
   const { by, sums, lead, ranked, columns = [...by, ...sums] } = table;
   const breakdown = result.breakdowns[name];
@@ -46,7 +44,7 @@ function tableView(name, table, result, context) {
     title: t(`reports.tables.${name}`),
     lead,
     ranked,
-    columns: columns.map((field) => ({
+    columns: worthShowing(columns, query).map((field) => ({
       field,
       label: t(`reports.fields.${field}`),
       isFigure: isFigure(field),
@@ -77,7 +75,7 @@ export function reportView(query, result, { master, locale }) {
     })),
     trend: charted ? trendOf(result.rows, context) : undefined,
     tables: Object.entries(tables)
-      .map(([name, table]) => tableView(name, table, result, context))
+      .map(([name, table]) => tableView(name, table, { query, result }, context))
       .filter(({ rows }) => rows.length > 0),
   };
 }

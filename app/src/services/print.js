@@ -15,9 +15,10 @@ export async function fontUrlOf(asset) {
 async function pdfOf({ name, html, widthMm, heightMm }) {
   // Without `textZoom`, Android enlarges the page's text with the phone's font size.
   const page = { html, width: points(widthMm), height: points(heightMm), textZoom: 100 };
-  const { uri } = await printToFileAsync(page);
+  const { base64 } = await printToFileAsync({ ...page, base64: true });
+  // The library's own file has a random name, which the share sheet would show.
   const named = new File(Paths.cache, `${name}.pdf`);
-  await new File(uri).move(named, { overwrite: true });
+  named.write(base64, { encoding: 'base64' });
   return named.uri;
 }
 
