@@ -13,8 +13,15 @@ export const decimal = (value) => (value instanceof Decimal ? value : new Decima
 
 export const ZERO = decimal(0);
 
+const WRITTEN_OUT = /^(?!-[0.]*$)-?(?:0|[1-9]\d*)\.\d+$/;
+
+// Most figures come from records and have their places already, which is cheap to see.
+const hasPlaces = (value, places) =>
+  typeof value === 'string' && value[value.length - places - 1] === '.' && WRITTEN_OUT.test(value);
+
 /** Rounds halves away from zero. Rounding before formatting avoids "-0.00". */
-export const fixed = (value, places) => decimal(value).round(places).toFixed(places);
+export const fixed = (value, places) =>
+  hasPlaces(value, places) ? value : decimal(value).round(places).toFixed(places);
 
 export const litres = (value) => fixed(value, LITRE_PLACES);
 

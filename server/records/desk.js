@@ -11,7 +11,7 @@ const SMALL_TABLES = ENTITIES.filter((entity) => entity !== 'invoices');
  * The desk holds the stored records that one transaction works with, and what it makes of them.
  * Rules read and write it without a query, so a batch costs a few statements whatever its size.
  */
-function createDesk() {
+export function createDesk() {
   const held = new Map();
   const sheets = new Map();
   const changed = new Set();

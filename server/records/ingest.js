@@ -1,9 +1,11 @@
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
+import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
+import { z } from 'zod';
 import { StationError } from '#core/errors.js';
 import { uuid } from '#core/records/fields.js';
-import { parseRecord, shiftIdOf } from '#core/records/index.js';
+import { parseWith, SCHEMAS, shiftIdOf } from '#core/records/index.js';
 import { mayEnterBranch } from '#core/roles.js';
 import { timestamp } from '#core/time.js';
 import { commit } from '../db/commit.js';
@@ -18,6 +20,8 @@ import { noteRefusals } from './refusals.js';
 const WAITS = ['awaitingRecord', 'earlierShiftOpen', 'serverError'];
 const CONFLICTS = ['editedElsewhere', 'recordMoved', 'invoiceStored', 'alreadyReversed'];
 
+const compiledSchema = memoize((entity) => z.compile(SCHEMAS[entity]));
+
 /** What `work` gives, or its `error`. A fault of ours holds up that one record, not its batch. */
 function attempt(log, work) {
   try {
@@ -30,7 +34,9 @@ function attempt(log, work) {
 }
 
 function parse({ entity, record: body }, log) {
-  const { record, error } = attempt(log, () => ({ record: parseRecord(entity, body) }));
+  const { record, error } = attempt(log, () => ({
+    record: parseWith(compiledSchema(entity), body),
+  }));
   const shiftId = record ? shiftIdOf(entity, record) : uuid.safeParse(body?.shiftId).data;
   return { entity, body, id: (record ?? body)?.id, shiftId, record, error };
 }
