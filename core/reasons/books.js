@@ -12,6 +12,7 @@ export default {
   booksLackRate: 'The books have no rate for the base currency, %{code}.',
   booksLackJournal: 'The books have no journal with the code "%{code}".',
   booksLackCompany: 'Make this company the current company of the link’s user in the books.',
+  booksLackRight: 'The link’s user needs the right to delete draft moves in the books.',
   booksLackRow: 'The books have no "%{key}" among their %{table}.',
   booksRowUnusable: '"%{key}" among the books’ %{table} cannot be used: %{detail}',
   booksTaxNotPercent: 'The product "%{code}" has a tax that is not a percentage.',
@@ -24,6 +25,7 @@ export default {
   booksLinked:
     'This company’s entries go to its linked accounting system. A batch would double them.',
   ownedByBooks: 'This company’s %{table} come from its accounting system. Change them there.',
+  batchFileExists: 'This batch is still there, as %{file}.',
   batchUnknown: 'This database holds no batch %{number} to write again.',
   batchFileUnreadable:
     'The database does not know the batch %{file}, and cannot read it. Put the file back as it was exported.',

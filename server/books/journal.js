@@ -13,11 +13,6 @@ export const journalOf = (db, { companyId, branchIds, from, to }) =>
     .$if(from, (query) => query.where('date', '>=', from))
     .$if(to, (query) => query.where('date', '<=', to));
 
-export async function lastPosition(db) {
-  const newest = db.selectFrom('journalEntries').select('position').orderBy('position', 'desc');
-  return (await newest.limit(1).executeTakeFirst())?.position ?? 0;
-}
-
 export async function entriesWhere(db, companyId, column, values) {
   const rows = journalOf(db, { companyId }).selectAll().where(column, 'in', values);
   return (await rows.orderBy('position').execute()).map(entryFrom);

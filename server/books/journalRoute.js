@@ -5,11 +5,13 @@ import * as field from '#core/records/fields.js';
 import { mayEnterBranch } from '#core/roles.js';
 import { currentCursor, isKnownCursor } from '../db/commit.js';
 import { currentMaster } from '../master/current.js';
+import { filter } from '../records/schemas.js';
+import { lastPosition } from '../records/table.js';
 import { baseCurrencyOf } from './entries.js';
 import { csvJournal } from './export/csv.js';
 import { hledgerJournal } from './export/hledger.js';
 import { jsonJournal } from './export/json.js';
-import { journalOf, journalPages, lastPosition } from './journal.js';
+import { journalOf, journalPages } from './journal.js';
 
 const FORMATS = {
   json: { type: 'application/json', write: jsonJournal },
@@ -24,12 +26,12 @@ const schema = {
   summary: 'A company’s journal entries in the user’s branches, in the order they were made',
   querystring: z.object({
     companyId: field.code,
-    branchId: field.code.optional(),
-    from: field.date.optional(),
-    to: field.date.optional(),
+    branchId: filter(field.code),
+    from: filter(field.date).describe('The first posting date'),
+    to: filter(field.date).describe('The last posting date'),
     format: z.enum(Object.keys(FORMATS)).default('json'),
-    cursor: z.string().regex(CURSOR, 'expected the cursor of an earlier answer').optional(),
-    limit: z.coerce.number().int().min(1).optional(),
+    cursor: filter(z.string().regex(CURSOR, 'expected the `cursor` of an earlier answer')),
+    limit: filter(z.coerce.number().int().min(1)).describe('Without it, every entry'),
   }),
 };
 
@@ -49,7 +51,7 @@ async function positionAt(db, cursor) {
 /** Where the answer ends is settled first, so that its cursor can go ahead of the entries. */
 async function spanOf(db, filters, { cursor, limit }) {
   const after = cursor ? await positionAt(db, cursor) : 0;
-  const last = await lastPosition(db);
+  const last = await lastPosition(db, 'journalEntries');
   const later = journalOf(db, filters)
     .select('position')
     .where('position', '>', after)

@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import clamp from 'lodash/clamp.js';
-import { entriesWhere, journalOf, journalPages, lastPosition } from './journal.js';
+import { lastPosition } from '../records/table.js';
+import { entriesWhere, journalOf, journalPages } from './journal.js';
 
 // The journal is its own outbox, so taking a sale writes nothing here. A company's entries have
 // left up to its progress, but for those that are set aside.
@@ -35,7 +36,7 @@ export async function waitingIn(trx, companyId) {
     companyId,
     setAside: setAside.map(({ position }) => position),
     after: await progressOf(trx, companyId),
-    through: await lastPosition(trx),
+    through: await lastPosition(trx, 'journalEntries'),
   };
 }
 

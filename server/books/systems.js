@@ -13,7 +13,7 @@ import { openTryton } from './tryton/index.js';
  */
 export const SYSTEMS = { tryton: openTryton };
 
-const OUTAGES = ['booksUnreachable', 'booksSignInRefused', 'booksChanged'];
+const OUTAGES = ['booksUnreachable', 'booksSignInRefused', 'booksLackRight', 'booksChanged'];
 
 /** Whether the books turned down what was asked. Any other failure pauses the whole link. */
 export const isRefusal = (error) => error instanceof StationError && !OUTAGES.includes(error.code);

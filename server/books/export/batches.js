@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { link, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fail } from '#core/errors.js';
@@ -96,6 +97,7 @@ export async function repeatBatch(db, { companyId, dir, number }) {
   const batch = (await batchesOf(db, companyId)).find((one) => one.number === number);
   const contents = JSON.parse(batch?.contents ?? fail('batchUnknown', { number }));
   const path = join(dir, fileNameOf(companyId, number));
+  if (existsSync(path)) fail('batchFileExists', { file: path });
   await mkdir(dir, { recursive: true });
   return {
     number,

@@ -1,4 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
+import { asText } from '../../spreadsheet/csv.js';
 import { forBooks, oneLine, sidesOf } from '../entries.js';
 
 const NUMBER_FIELDS = ['debit', 'credit', 'currencyAmount', 'qty'];
@@ -49,11 +50,8 @@ export const CSV_LAYOUTS = {
   },
 };
 
-// The library's own escape would also turn negative amounts into text.
-const asText = (text) => oneLine(text).replace(/^[-=+@＝＋－＠]/, "'$&");
-
 const cellOf = (row, field) =>
-  NUMBER_FIELDS.includes(field) ? row[field] : row[field] && asText(row[field]);
+  NUMBER_FIELDS.includes(field) ? row[field] : row[field] && asText(oneLine(row[field]));
 
 export const csvHeading = ({ layout }) =>
   stringify([Object.values(CSV_LAYOUTS[layout].columns)], { bom: true });

@@ -7,6 +7,7 @@ import { PARTY_JOBS } from '../entries.js';
 import { createClient, trytonDate, trytonDecimal } from '../tryton/client.js';
 import { trytonSettings } from '../tryton/index.js';
 import { BRANCH_CATEGORY, CUSTOMER_CATEGORY, groupOf } from '../tryton/master.js';
+import { balancesOf } from './morning.js';
 
 const { TEST_TRYTON_URL: url, TEST_TRYTON_PASSWORD: password } = process.env;
 if (!url) throw new Error('These tests run under .ci/with-postgres .ci/with-tryton');
@@ -65,7 +66,12 @@ const sharedRecords = once(async () => {
     const groups = [['add', [await ensure('res.group', 'name', { name: groupOf(role) })]]];
     await ensure('res.user', 'login', { login: username, name: username, groups });
   }
-  return { sar: await currency('SAR', '3.75'), staff };
+  const model = await idOf('ir.model', 'model', 'account.move');
+  const linkGroup = await ensure('res.group', 'name', {
+    name: 'Fuel link',
+    model_access: [['create', [{ model, perm_delete: true }]]],
+  });
+  return { sar: await currency('SAR', '3.75'), staff, linkGroup };
 });
 
 async function addChart({ create }) {
@@ -120,11 +126,11 @@ async function addPrices({ create, change }, taxAccount) {
 }
 
 /**
- * A new Tryton company that matches the test station's Saudi one. Its `login` has only the
+ * A new Tryton company that matches the test station's Saudi one. The link's user has only the
  * rights that the manual asks for; `admin` acts as the accountant.
  */
 export async function createTrytonCompany() {
-  const { sar, staff } = await sharedRecords();
+  const { sar, staff, linkGroup } = await sharedRecords();
   const root = asAdmin({});
   const party = await root.create('party.party', { code: randomUUID(), name: 'Najd Fuel' });
   const company = await root.create('company.company', { party, currency: sar });
@@ -144,7 +150,7 @@ export async function createTrytonCompany() {
     staff.map((id) => ({ party: id })),
   );
   const login = { url, username: `station${company}`, password: LINK_PASSWORD };
-  const groups = [['add', [await admin.idOf('res.group', 'name', 'Account')]]];
+  const groups = [['add', [await admin.idOf('res.group', 'name', 'Account'), linkGroup]]];
   await root.create('res.user', {
     login: login.username,
     name: 'Stations',
@@ -154,8 +160,11 @@ export async function createTrytonCompany() {
     company,
   });
 
-  /** Every move of the company, drafts too. */
-  const moves = () => admin.find('account.move', [['company', '=', company]], ['number', 'state']);
+  /** The number of every move of the company, drafts too. */
+  async function references() {
+    const moves = await admin.find('account.move', [['company', '=', company]], ['number']);
+    return moves.map(({ number }) => number);
+  }
 
   /** What Tryton's own Trial Balance report prints, by account code. */
   async function trialBalance() {
@@ -165,9 +174,11 @@ export async function createTrytonCompany() {
       [],
       ['account.code', 'end_balance'],
     );
-    return Object.fromEntries(rows.map((row) => [row['account.'].code, row.end_balance]));
+    return balancesOf(
+      rows.map((row) => ({ account: row['account.'].code, amount: row.end_balance })),
+    );
   }
 
   const settings = await trytonSettings({ ...login, journalCode: 'FUEL' });
-  return { admin, accounts, login, settings, moves, trialBalance };
+  return { system: 'tryton', settings, references, trialBalance, admin, accounts };
 }

@@ -2,6 +2,9 @@ import { fail } from '#core/errors.js';
 
 const TIMEOUT_MS = 120_000;
 
+// Signing in is slow by design, so a session outlives its client.
+const sessions = new Map();
+
 export const trytonDecimal = (value) => ({ __class__: 'Decimal', decimal: String(value) });
 
 export function trytonDate(date) {
@@ -27,7 +30,7 @@ function resultOf({ status, body }) {
 /** Calls the models of the Tryton database at `url` over JSON-RPC, signing in when it has to. */
 export function createClient({ url, username, password, context = {}, signal }) {
   const endpoint = url.replace(/\/?$/, '/');
-  let authorization;
+  const account = JSON.stringify([endpoint, username, password]);
 
   async function send(method, params, headers) {
     try {
@@ -48,12 +51,12 @@ export function createClient({ url, username, password, context = {}, signal }) 
   async function signIn() {
     const [userId, session] = resultOf(await send('common.db.login', [username, { password }]));
     const key = Buffer.from(`${username}:${userId}:${session}`).toString('base64');
-    authorization = `Session ${key}`;
+    sessions.set(account, { authorization: `Session ${key}` });
   }
 
   async function call(model, method, ...args) {
-    const ask = () => send(`model.${model}.${method}`, [...args, context], { authorization });
-    const reply = authorization && (await ask());
+    const ask = () => send(`model.${model}.${method}`, [...args, context], sessions.get(account));
+    const reply = sessions.has(account) && (await ask());
     if (reply && reply.status !== 401) return resultOf(reply);
     await signIn();
     return resultOf(await ask());

@@ -1,11 +1,12 @@
 import { fail } from '#core/errors.js';
 import { createClient } from './client.js';
 import { readMaster } from './master.js';
-import { post, postedFor } from './moves.js';
+import { post, postedFor, requireRightToDelete } from './moves.js';
 
 /** The settings of a link to the current company of a Tryton user. */
 export async function trytonSettings({ journalCode, ...connection }) {
-  const { find } = createClient(connection);
+  const { call, find } = createClient(connection);
+  await requireRightToDelete({ call });
   const [{ company }] = await find('res.user', [['login', '=', connection.username]], ['company']);
   if (!company) fail('booksLackCompany');
   const [journal] = await find('account.journal', [['code', '=', journalCode]]);

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
+import sumBy from 'lodash/sumBy.js';
 import { fail } from '#core/errors.js';
 import { decimal } from '#core/money.js';
 import { withoutBlanks } from '#core/records/index.js';
@@ -8,6 +9,7 @@ import { oneLine, sidesOf, sourceOf } from '../entries.js';
 import { trytonDate, trytonDecimal } from './client.js';
 
 const MOVE = 'account.move';
+const ANY_UUID = '________-____-____-____-____________';
 const LINE_FIELDS = [
   'debit',
   'credit',
@@ -107,24 +109,34 @@ const moveFor = ({ company, journal }, entry, idOf) => ({
   lines: [['create', entry.lines.flatMap(onOneSide).map((line) => moveLineFor(line, idOf))]],
 });
 
-/** False if Tryton would not, because another process posted or deleted one of them first. */
-async function deleteDrafts(tryton, ids) {
-  try {
-    if (ids.length > 0) await tryton.call(MOVE, 'delete', ids);
-    return true;
-  } catch (error) {
-    if (error.code !== 'booksRefused') throw error;
-    return false;
-  }
+/** Without this right, every failed attempt would leave its drafts behind. */
+export async function requireRightToDelete({ call }) {
+  const rights = await call('ir.model.access', 'get_access', [MOVE]);
+  if (!rights[MOVE].delete) fail('booksLackRight');
 }
 
+// A draft that cannot be deleted now is never posted, and goes with a later post.
+const discard = (tryton, ids) => tryton.call(MOVE, 'delete', ids).catch(() => {});
+
+/** Deletes the other drafts of these sources, and gives the ids of drafts left for any others. */
 async function outlastRivals(tryton, additions, ownIds) {
   const sources = additions.map(({ source }) => source);
-  const moves = await tryton.find(MOVE, ofSources(tryton, sources), ['state']);
-  const { posted = [], draft = [] } = groupBy(moves, 'state');
-  const rivalIds = draft.map(({ id }) => id).filter((id) => !ownIds.includes(id));
-  const expected = additions.reduce((total, { after }) => total + after, 0);
-  if (posted.length !== expected || !(await deleteDrafts(tryton, rivalIds))) fail('booksChanged');
+  const anyDraft = [
+    ...ofSources(tryton, [ANY_UUID]),
+    ['journal', '=', tryton.journal],
+    ['state', '=', 'draft'],
+  ];
+  const domain = [
+    ['id', 'not in', ownIds],
+    ['OR', ofSources(tryton, sources), anyDraft],
+  ];
+  const moves = await tryton.find(MOVE, domain, ['number', 'state']);
+  const kindOf = ({ number, state }) => (sources.includes(sourceOf(number)) ? state : 'stray');
+  const idsOf = (kind) => moves.filter((move) => kindOf(move) === kind).map(({ id }) => id);
+
+  if (idsOf('posted').length !== sumBy(additions, 'after')) fail('booksChanged');
+  if (idsOf('draft').length > 0) await tryton.call(MOVE, 'delete', idsOf('draft'));
+  return idsOf('stray');
 }
 
 /**
@@ -135,14 +147,15 @@ async function outlastRivals(tryton, additions, ownIds) {
  */
 export async function post(tryton, additions) {
   const entries = additions.flatMap((addition) => addition.entries);
-  const idOf = await lookUpIds(tryton, entries);
+  const [idOf] = await Promise.all([lookUpIds(tryton, entries), requireRightToDelete(tryton)]);
   const drafts = entries.map((entry) => moveFor(tryton, entry, idOf));
   const ids = await tryton.call(MOVE, 'create', drafts);
   try {
-    await outlastRivals(tryton, additions, ids);
+    const strayIds = await outlastRivals(tryton, additions, ids);
     await tryton.call(MOVE, 'post', ids);
+    if (strayIds.length > 0) await discard(tryton, strayIds);
   } catch (error) {
-    if (error.code === 'booksUnreachable' || (await deleteDrafts(tryton, ids))) throw error;
-    fail('booksChanged');
+    await discard(tryton, ids);
+    throw error;
   }
 }
