@@ -3,7 +3,7 @@ import { fail, failOnProblems } from '../errors.js';
 import { settlementIdOf } from '../records/ids.js';
 import { withoutBlanks } from '../records/index.js';
 import { sameContent } from '../records/revisions.js';
-import { reviewCount } from '../settlement/count.js';
+import { isFormFor, reviewCount } from '../settlement/count.js';
 import { settlementFrom, settlementOf } from '../settlement/record.js';
 import { employeeIn, statementOf } from '../settlement/statement.js';
 import { isReadyToClose } from '../settlement/status.js';
@@ -20,12 +20,10 @@ export function setCounts(store, tx, shiftId, forms) {
   tx.set(COUNTS, withoutBlanks({ ...store.value(COUNTS), ...changed }));
 }
 
-const postedRevision = (sheet, employeeId) => settlementOf(sheet, employeeId)?.revision ?? 0;
-
 /** The form of a half-done count, unless a settlement from another phone has overtaken it. */
 export function keptCount(store, sheet, employeeId) {
   const form = store.value(COUNTS)?.[settlementIdOf(sheet.shift.id, employeeId)];
-  return form?.baseRevision === postedRevision(sheet, employeeId) ? form : undefined;
+  return isFormFor(form, settlementOf(sheet, employeeId)) ? form : undefined;
 }
 
 /** An employee's standing on this phone, where one `notStarted` may be `counting`. */
@@ -60,7 +58,7 @@ export const postSettlement = (phone, shiftId, employeeId, form) =>
     const posted = settlementOf(sheet, employeeId);
     const content = settlementFrom(employee, count, { id: posted?.id, master, shift, statement });
     const isUnchanged = posted && sameContent(posted, content, ['reason']);
-    if (form.baseRevision !== postedRevision(sheet, employeeId)) {
+    if (!isFormFor(form, posted)) {
       // A second tap finds its own work done.
       return isUnchanged ? posted : fail('settledMeanwhile');
     }

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import { checkField, fail } from '../errors.js';
 import { plain } from '../money.js';
 import { isBlank, parseNumber } from '../numbers.js';
@@ -9,14 +10,18 @@ import { valueOfNotes } from './notes.js';
 import { countIn } from './record.js';
 
 // A form is a count as it is typed. Its `baseRevision` is that of the settlement which it
-// revises, for a `reason`, or 0. A drawer that has `notes` is counted by them.
+// revises, for a `reason`, or 0. A drawer keeps its `amount` and `notes`, whichever is in use.
 
 export const BLANK_FORM = { baseRevision: 0, gaps: {}, drawers: {}, slips: {} };
 
-export const revisionForm = (settlement) => ({
-  baseRevision: settlement.revision,
-  ...countIn(settlement),
-});
+export function revisionForm(settlement) {
+  const count = countIn(settlement);
+  const drawers = mapValues(count.drawers, (one) => ({ ...one, isByNotes: Boolean(one.notes) }));
+  return { ...count, drawers, baseRevision: settlement.revision };
+}
+
+/** Whether a form began from the settlement that is posted now, or from none where none is. */
+export const isFormFor = (form, posted) => form?.baseRevision === (posted?.revision ?? 0);
 
 // A reason explains the gap that it was given for, not whatever that gap becomes later.
 const isAccepted = (gap, line) => gap?.outcome === 'accepted' && gap.qty === line.gapQty;
@@ -59,7 +64,7 @@ function readNotes(typed, field, problems) {
 
 function readDrawer(typed, { id, decimals }, problems) {
   const field = `drawers.${id}`;
-  const notes = typed.notes && readNotes(typed.notes, field, problems);
+  const notes = typed.isByNotes && readNotes(typed.notes, field, problems);
   const text = notes ? plain(valueOfNotes(notes)) : typed.amount;
   const amount = checkField(problems, field, () => parseNumber(text, { places: decimals }));
   const hasNotes = notes && Object.keys(notes).length > 0;
@@ -67,7 +72,7 @@ function readDrawer(typed, { id, decimals }, problems) {
 }
 
 const isUncounted = (typed = {}) =>
-  typed.notes ? Object.values(typed.notes).every(isBlank) : isBlank(typed.amount);
+  typed.isByNotes ? Object.values(typed.notes ?? {}).every(isBlank) : isBlank(typed.amount);
 
 function readDrawers(employee, form, master, problems) {
   for (const { currencyId } of employee.currencies) {

@@ -52,14 +52,21 @@ test('each bad amount is named at its own field', () => {
 });
 
 test('notes and coins add up, in Arabic digits too, and set a typed total aside', () => {
-  const sar = { amount: '5', notes: { 500: '٢', 5: '1', 0.25: '10', 1: '', 2: '0' } };
+  const sar = {
+    amount: '5',
+    isByNotes: true,
+    notes: { 500: '٢', 5: '1', 0.25: '10', 1: '', 2: '0' },
+  };
   const form = { ...sold, drawers: { ...sold.drawers, sar } };
   const [{ drawer, notes }] = reviewCount(morning, form, context).figures.currencies;
   assert.deepEqual([drawer, notes], ['1007.50', { 500: 2, 5: 1, 0.25: 10 }]);
 });
 
 test('half a note is refused at that note', () => {
-  const form = { ...sold, drawers: { ...sold.drawers, sar: { notes: { 100: '1.5' } } } };
+  const form = {
+    ...sold,
+    drawers: { ...sold.drawers, sar: { isByNotes: true, notes: { 100: '1.5' } } },
+  };
   assert.deepEqual(problemsOf(form), { 'drawers.sar.100': 'wholePieces' });
 });
 

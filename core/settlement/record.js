@@ -59,6 +59,17 @@ export const readingsAsCounted = ({ counted, employeeId }, sheet) =>
     .flatMap((reading) => asOfRevision(reading, counted.readings[reading.id]) ?? [])
     .filter((reading) => reading.employeeId === employeeId);
 
+/** Each posting of a settlement, newest first: who, when, why, and the difference that it came to. */
+export function historyOf({ edits = [], postedBy, postedAt, netDifference }) {
+  const history = [];
+  let difference = netDifference;
+  for (const { revision, by, at, reason, was } of [...edits].reverse()) {
+    history.push({ revision, by, at, reason, netDifference: difference });
+    difference = was.netDifference ?? difference;
+  }
+  return [...history, { revision: 1, by: postedBy, at: postedAt, netDifference: difference }];
+}
+
 /** The word for a difference. */
 export const verdictOf = (difference) =>
   ['shortage', 'balanced', 'surplus'][decimal(difference).cmp(0) + 1];

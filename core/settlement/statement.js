@@ -95,6 +95,7 @@ export function statementOf(sheet, master) {
     readingStatement(reading, byReading[reading.id] ?? [], base.decimals),
   );
   const movements = sheet.movements.filter(hasMoved);
+  // Someone whose records were all voided or given to another may still have a settlement.
   const settledIds = sheet.settlements.map(({ employeeId }) => employeeId);
   const employees = uniq([...employeeIdsOf(sheet), ...settledIds]).map((employeeId) =>
     employeeStatement(employeeId, { readings, invoices, movements }, { master, base }),

@@ -1,7 +1,6 @@
 import countBy from 'lodash/countBy.js';
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
-import { isZero } from '../money.js';
 import { isSold } from '../records/sheet.js';
 import { hasMoved } from './cash.js';
 import { COUNTED_ENTITIES, countedRevisions, recordsBehind } from './counted.js';
@@ -14,11 +13,13 @@ function kindOfChange(entity, record, wasCounted) {
   return record.reversesId ? 'reversal' : 'lateInvoice';
 }
 
-const litresIn = ({ lines }) =>
-  lines.filter(({ qty }) => !isZero(qty)).map((line) => pick(line, ['meterId', 'qty', 'testQty']));
+function litresOn({ lines }, meterId) {
+  const line = lines.find((one) => one.meterId === meterId);
+  return pick(line, ['qty', 'testQty']);
+}
 
 /** What has happened since a settlement counted the employee's records, as `{ kind, record }`. */
-export function changesSince(settlement, employee, { sheet, statement }) {
+function changesSince(settlement, employee, { sheet, statement }) {
   const countedAt = countedRevisions(settlement.counted);
   const behind = recordsBehind(employee, statement);
   const changes = COUNTED_ENTITIES.flatMap((entity) => {
@@ -29,9 +30,11 @@ export function changesSince(settlement, employee, { sheet, statement }) {
       )
       .map((record) => ({ kind: kindOfChange(entity, record, countedAt(entity, record)), record }));
   });
+  if (changes.length > 0) return changes;
   // Where another phone's closing won a conflict, the litres changed and the revision did not.
-  const isReplaced = changes.length === 0 && !isEqual(litresIn(settlement), litresIn(employee));
-  return isReplaced ? [{ kind: 'reading' }] : changes;
+  return employee.lines
+    .filter(({ meterId }) => !isEqual(litresOn(employee, meterId), litresOn(settlement, meterId)))
+    .map(({ meterId }) => ({ kind: 'reading', record: { meterId } }));
 }
 
 export const hasAnythingToSettle = ({ lines, movements }) => lines.length + movements.length > 0;
