@@ -7,7 +7,7 @@ export default {
   batchTooLarge: 'A file or batch holds at most %{records} records, and %{megabytes} MB unpacked.',
   awaitingSignIn: 'Waiting for its author, or a supervisor of its branch, to sign in online.',
   awaitingOwnPhone: 'From a file. It waits for the supervisor’s phone that wrote it to sync.',
-  changedElsewhere: 'Another phone changed this record differently. Choose which one to keep.',
   fixNotOffered: 'This record has moved on, so that fix no longer applies.',
+  numberOnPhone: 'Another invoice on this phone has the number %{number}.',
   notOneShift: 'A hand-over file holds one shift and its records, each once.',
 };

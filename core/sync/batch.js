@@ -20,7 +20,7 @@ export const MAX_INFLATED_BYTES = 16 * MEGABYTE;
 const contentSchema = z.object({
   count: z.int().min(0),
   // `[position, entity, record]` for whatever is not among the sales.
-  whole: z.array(z.tuple([z.int().min(0), z.enum(ENTITIES), z.looseObject({ id: z.string() })])),
+  whole: z.array(z.tuple([z.int().min(0), z.enum(ENTITIES), z.looseObject({})])),
 });
 
 const digestOf = (bytes) => v5(bytes, NIL);

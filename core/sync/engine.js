@@ -39,13 +39,14 @@ export function createSyncEngine({
       throw error;
     }
     status.set({ online: true });
-    want({ ...wish, atOnce: true, pull: true });
+    sessions.tryAllAgain();
+    want({ ...wish, pull: true });
   }
 
   async function pull(session) {
     if (isMasterDue(link, session.user)) await refreshMaster(link, session);
-    const { shiftIds, more } = await pullOnce(link, session);
-    sender.noteChanged(shiftIds);
+    const { entries, more } = await pullOnce(link, session);
+    sender.noteChanged(entries);
     want(more ? { pull: true } : {});
   }
 

@@ -17,7 +17,7 @@ export const lostItemFor = (entity, record, user) => ({
 });
 
 // Joining two shifts moves records as they are, and the server's word on their place stands.
-const wasMoved = (mine, theirs) =>
+export const wasMoved = (mine, theirs) =>
   mine.shiftId !== theirs.shiftId && sameContent(mine, theirs, ['shiftId', 'readingId']);
 
 function compare(entity, mine, theirs) {
@@ -37,10 +37,10 @@ export function takeServerCopy({ store, tx, user }, { entity, record: theirs }) 
   if (outcome === 'stored') {
     replaceCopy(tx, entity, mine, record);
     if (!item) tx.enqueue(lostItemFor(entity, record, user));
-    else if (item.status === 'refused') tx.enqueue({ ...item, theirs });
+    else if (item.status === 'refused' || item.unproven) tx.enqueue({ ...item, theirs });
   } else if (outcome === 'conflict' && !item?.unproven) {
     const disputed = item ?? lostItemFor(entity, mine, user);
-    tx.enqueue({ ...withStatus(disputed, 'conflict', 'changedElsewhere'), theirs });
+    tx.enqueue({ ...withStatus(disputed, 'conflict', 'editedElsewhere'), theirs });
   } else {
     replaceCopy(tx, entity, mine, theirs);
     if (item) tx.dequeue(item.id);

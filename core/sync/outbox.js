@@ -3,9 +3,9 @@ import sortBy from 'lodash/sortBy.js';
 import { ownSignOff } from '../phone/signOff.js';
 import { ENTITIES } from '../records/index.js';
 import { isOpen } from '../records/sheet.js';
-import { may, mayEnterBranch, mayWrite } from '../roles.js';
+import { dutyToWrite, may, mayEnterBranch, mayWrite } from '../roles.js';
 import { isBackingOff } from './backoff.js';
-import { needsFix } from './queue.js';
+import { isSendable, queueIdOf } from './queue.js';
 
 // What other phones need in order to join a shift, and to know that this one is selling in it.
 const GOES_EARLY = ['shifts', 'readings', 'signOffs'];
@@ -16,16 +16,20 @@ function isReleased(store, item) {
   return !isOpen(sheet.shift) || ownSignOff(store, sheet)?.state === 'signedOff';
 }
 
-const mayStopWaiting = ({ status, shiftId, lastError }, changedShiftIds) =>
-  status === 'waiting' &&
-  (changedShiftIds.has(shiftId) || changedShiftIds.has(lastError.params.shiftId));
+/** Whether what held an item up has passed: the server is back, or an awaited shift changed. */
+function causeHasPassed({ status, shiftId, lastError }, { online, changedIds }) {
+  if (lastError.code === 'unreachable') return online;
+  return (
+    status === 'waiting' && [shiftId, lastError.params.shiftId].some((id) => changedIds.has(id))
+  );
+}
 
 /** The queue items to send now. `atOnce` ends their backoff, and `all` the wait for the closing. */
-export const dueItems = (store, { now, all, atOnce, changedShiftIds }) =>
+export const dueItems = (store, { now, all, atOnce, ...news }) =>
   store
     .queue()
-    .filter((item) => !needsFix(item) && !item.unproven && store.sheet(item.shiftId)?.shift)
-    .filter((item) => atOnce || !isBackingOff(item, now) || mayStopWaiting(item, changedShiftIds))
+    .filter((item) => isSendable(item) && store.get('shifts', item.shiftId))
+    .filter((item) => atOnce || !isBackingOff(item, now) || causeHasPassed(item, news))
     .filter((item) => all || isReleased(store, item));
 
 /** The session that sends an item: its author's, or else a supervisor's of its branch. */
@@ -56,11 +60,20 @@ export function inShiftOrder(shifts) {
   return ordered;
 }
 
-function inStages(shift, sends) {
+export const openingOf = ({ closedAt, ...shift }) => ({ ...shift, state: 'open' });
+
+function inStages(store, shift, sends) {
   const stageOf = ({ item }) => ENTITIES.indexOf(item.entity);
-  const [first, ...rest] = sortBy(sends, [stageOf, ({ session }) => session.user.id]);
-  const closesLast = first.item.entity === 'shifts' && !isOpen(shift) && rest.length > 0;
-  return closesLast ? [{ ...first, asOpening: true }, ...rest, first] : [first, ...rest];
+  const ordered = sortBy(sends, [stageOf, ({ session }) => session.user.id]);
+  const [first, ...rest] = ordered;
+  const item = store.queueItem(queueIdOf('shifts', shift.id));
+  const opening = { item, session: first.session, asOpening: true };
+  // Of a shift that came closed in a file, a cashier might still have written the opening.
+  if (item?.unproven && dutyToWrite('shifts', openingOf(shift)) === 'sell') {
+    return [opening, ...ordered];
+  }
+  const closesLast = first.item === item && !isOpen(shift) && rest.length > 0;
+  return closesLast ? [opening, ...rest, first] : ordered;
 }
 
 /**
@@ -70,5 +83,5 @@ function inStages(shift, sends) {
 export function inSendingOrder(store, sends) {
   const byShift = groupBy(sends, ({ item }) => item.shiftId);
   const shifts = Object.keys(byShift).map((shiftId) => store.sheet(shiftId).shift);
-  return inShiftOrder(shifts).flatMap((shift) => inStages(shift, byShift[shift.id]));
+  return inShiftOrder(shifts).flatMap((shift) => inStages(store, shift, byShift[shift.id]));
 }

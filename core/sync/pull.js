@@ -55,7 +55,8 @@ async function compareShifts(link, session, caller, place) {
     fingerprints.push({ id, fingerprint: sheet && fingerprintOf(sheet) });
   }
   const { cursor, sheets, missing, postponed } = await api.sheets(caller, fingerprints);
-  await coverCredit(link, session, sheets.flatMap(entriesOf));
+  const arrived = sheets.flatMap(entriesOf);
+  await coverCredit(link, session, arrived);
 
   const toCompare = difference(place.toCompare, difference(asked, postponed));
   await store.commit(async (tx) => {
@@ -68,15 +69,15 @@ async function compareShifts(link, session, caller, place) {
     for (const id of missing) await queueLost(merging, id, []);
     keepPlace(link, tx, user, { ...place, toCompare }, cursor);
   });
-  return { shiftIds: sheets.map(({ shift }) => shift.id), more: true };
+  return { entries: arrived, more: true };
 }
 
 async function followFeed(link, session, caller, after) {
   const { store, api, now } = link;
   const { user } = session;
-  const { cursor, position, entries, shiftIds = [], more } = await api.changes(caller, after);
+  const { cursor, position, entries, shiftIds, more } = await api.changes(caller, after);
   const isStamped = Math.abs(now() - Date.parse(store.value('lastSyncAt'))) < IDLE_STAMP_MS;
-  if (after && entries.length === 0 && isStamped) return { shiftIds, more: false };
+  if (after && entries.length === 0 && isStamped) return { entries, more: false };
   await coverCredit(link, session, entries);
 
   return store.commit(async (tx) => {
@@ -90,11 +91,11 @@ async function followFeed(link, session, caller, after) {
 
     const toCompare = after ? unknown : union(shiftIds, heldIds);
     keepPlace(link, tx, user, { after: position, toCompare }, cursor);
-    return { shiftIds: known, more: more || toCompare.length > 0 };
+    return { entries, more: more || toCompare.length > 0 };
   });
 }
 
-/** Makes one request for other phones' work. Gives `{ shiftIds, more }`: what changed, and if more may. */
+/** Makes one request for other phones' work. Gives the `entries` that came, and if `more` may. */
 export function pullOnce(link, session) {
   const caller = { token: session.token, seen: link.store.value('syncSeen') };
   const place = placeOf(link.store, session.user);

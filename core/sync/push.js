@@ -6,19 +6,18 @@ import { encodeBatch } from './batch.js';
 import { entryFor } from './entries.js';
 import { coverCredit } from './masterData.js';
 import { replaceCopy } from './merge.js';
+import { openingOf } from './outbox.js';
 import { needsFix } from './queue.js';
 
 const STATUS_BY_OUTCOME = { wait: 'waiting', refused: 'refused', conflict: 'conflict' };
 const STORED = { outcome: 'stored' };
-
-const openingOf = ({ closedAt, ...shift }) => ({ ...shift, state: 'open' });
 
 /** Reads the records in the write that marks them as sent, so that none is voided in between. */
 const handOut = (store, sends) =>
   store.commit((tx) =>
     sends.flatMap(({ item: { id }, asOpening }) => {
       const item = store.queueItem(id);
-      if (!item || item.unproven || needsFix(item)) return [];
+      if (!item || needsFix(item) || (item.unproven && !asOpening)) return [];
       if (!item.sent || !item.released) tx.enqueue({ ...item, sent: true, released: true });
       const record = store.get(item.entity, item.entityId);
       const entry = entryFor(item.entity, asOpening ? openingOf(record) : record);
@@ -44,7 +43,8 @@ function declined(item, result, now) {
 
 function settle({ store, now }, tx, { id, record, asOpening }, result) {
   const item = store.queueItem(id);
-  if (!item || asOpening) return;
+  // An opening settles nothing, unless it is all of the shift that this phone can send.
+  if (!item || (asOpening && !(item.unproven && result.outcome === 'refused'))) return;
   const current = store.get(item.entity, item.entityId);
   const wasEdited =
     current !== record && !isEqual(entryFor(item.entity, current), entryFor(item.entity, record));

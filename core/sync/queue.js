@@ -33,6 +33,8 @@ export function isOnlyHere(store, entity, record) {
 /** Whether an item stays where it is until a person picks a fix. */
 export const needsFix = ({ status }) => status === 'refused' || status === 'conflict';
 
+export const isSendable = (item) => !needsFix(item) && !item.unproven;
+
 export const withStatus = (item, status, code, params = {}) => ({
   ...item,
   status,
@@ -44,3 +46,13 @@ export function relayedItemFor(entity, record, user) {
   const authorId = mayWrite(user, entity, record) ? user.id : record.authorId;
   return { ...queueItemFor(entity, record, { authorId }), sent: true };
 }
+
+/** An item that starts afresh. One that is unproven still waits for its own phone. */
+export function pendingAgain({ lastError, nextTryAt, theirs, ...item }) {
+  const fresh = { ...item, status: 'pending', attempts: 0 };
+  return item.unproven ? withStatus(fresh, 'waiting', 'awaitingOwnPhone') : fresh;
+}
+
+/** Whether a record came in a file, and takes more than a cashier's role to write. */
+export const isUnproven = (store, entity, record) =>
+  Boolean(store.queueItem(queueIdOf(entity, record.id))?.unproven);

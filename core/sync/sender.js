@@ -1,12 +1,13 @@
 import partition from 'lodash/partition.js';
 import takeWhile from 'lodash/takeWhile.js';
+import uniq from 'lodash/uniq.js';
 import { StationError } from '../errors.js';
 import { shiftIdOf } from '../records/index.js';
 import { backedOff } from './backoff.js';
 import { MAX_BATCH_RECORDS } from './batch.js';
 import { dueItems, inSendingOrder, senderOf } from './outbox.js';
 import { pushOnce } from './push.js';
-import { needsFix, withStatus } from './queue.js';
+import { isSendable, pendingAgain, withStatus } from './queue.js';
 
 // None of these says that the records should be tried later: something else has to happen first.
 const NOT_A_TRY = ['unauthorized', 'serverRestored', 'writeFailed'];
@@ -18,38 +19,51 @@ const countOf = (sends) => sends.filter(({ asOpening }) => !asOpening).length;
 /** Works through the queue, in requests as large as the link has been able to carry. */
 export function createSender(link, { getMode, sessions, onProgress }) {
   const { store, now } = link;
-  const changedShiftIds = new Set();
+  // The records, and their shifts, that changed on the server since the queue was last looked at.
+  const changedIds = new Set();
   let batchSize = MAX_BATCH_RECORDS;
 
-  const due = ({ all, atOnce }) =>
-    dueItems(store, {
-      now: now(),
-      all: all || getMode() === 'perInvoice',
-      atOnce,
-      changedShiftIds,
-    });
+  function due(wish) {
+    const all = wish.all || getMode() === 'perInvoice';
+    return dueItems(store, { ...wish, all, now: now(), changedIds });
+  }
 
-  async function update(items, change) {
-    if (items.length === 0) return;
+  function noteChanged(entries) {
+    for (const { entity, record } of entries)
+      changedIds.add(record.id).add(shiftIdOf(entity, record));
+  }
+
+  /** Changes those of `items` that, by the time of the write, are still queued and `fit`. */
+  async function update(items, fit, change) {
+    if (!items.some(fit)) return;
     await store.commit((tx) => {
-      for (const id of new Set(items.map((item) => item.id))) {
-        const item = store.queueItem(id);
-        if (item && !needsFix(item) && !item.unproven) tx.enqueue(change(item));
-      }
+      const queued = uniq(items.map(({ id }) => store.queueItem(id)));
+      for (const item of queued) if (item && fit(item)) tx.enqueue(change(item));
     });
   }
 
-  const backOff = (items, error) => update(items, (item) => backedOff(item, error, now()));
+  const backOff = (items, error) =>
+    update(items, isSendable, (item) => backedOff({ ...item, released: true }, error, now()));
+
+  // A reading that was refused for another's litres may fit now that the other has changed.
+  const mayFitNow = ({ lastError }) => changedIds.has(lastError?.params.readingId);
 
   async function plan(wish) {
+    await update(store.queue(), mayFitNow, pendingAgain);
     const held = sessions.all();
-    const all = due(wish).map((item) => ({ item, session: senderOf(store, item, held) }));
-    changedShiftIds.clear();
-    const [sends, stuck] = partition(all, ({ session }) => session);
+    const [sends, stuck] = partition(
+      due({ ...wish, online: true }).map((item) => ({
+        item,
+        session: senderOf(store, item, held),
+      })),
+      'session',
+    );
+    changedIds.clear();
     const ordered = inSendingOrder(store, sends);
     await update(
-      stuck.map(({ item }) => item).filter((item) => item.lastError?.code !== 'awaitingSignIn'),
-      (item) => withStatus(item, 'waiting', 'awaitingSignIn'),
+      stuck.map(({ item }) => item),
+      (item) => isSendable(item) && item.lastError?.code !== 'awaitingSignIn',
+      (item) => withStatus(pendingAgain(item), 'waiting', 'awaitingSignIn'),
     );
     return ordered;
   }
@@ -59,8 +73,7 @@ export function createSender(link, { getMode, sessions, onProgress }) {
     const [{ session }] = sends;
     const batch = takeWhile(sends.slice(0, batchSize), (send) => send.session === session);
     try {
-      const accepted = await sessions.use(session, () => pushOnce(link, session, batch));
-      for (const { entity, record } of accepted) changedShiftIds.add(shiftIdOf(entity, record));
+      noteChanged(await sessions.use(session, () => pushOnce(link, session, batch)));
       return batch.length;
     } catch (error) {
       if (!(error instanceof StationError) || NOT_A_TRY.includes(error.code)) throw error;
@@ -95,6 +108,6 @@ export function createSender(link, { getMode, sessions, onProgress }) {
     },
     hasDue: (wish) => due(wish).length > 0,
     backOffDue: (wish, error) => backOff(due(wish), error),
-    noteChanged: (shiftIds) => shiftIds.forEach((id) => changedShiftIds.add(id)),
+    noteChanged,
   };
 }

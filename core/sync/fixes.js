@@ -1,0 +1,93 @@
+import { fail } from '../errors.js';
+import { masterOf } from '../phone/phone.js';
+import { may, mayEnterBranch } from '../roles.js';
+import { firstOpenDate } from '../shifts/calendar.js';
+import { keepMine, keepTheirs } from './conflicts.js';
+import { joinShifts } from './join/join.js';
+import { needsFix, pendingAgain } from './queue.js';
+
+const refusedFor = (item, ...codes) => needsFix(item) && codes.includes(item.lastError.code);
+
+const inOwnName = ({ user }, item) => ({ ...pendingAgain(item), authorId: user.id });
+
+const itemsOfShift = ({ store }, { shiftId }) =>
+  store.queue().filter((other) => other.shiftId === shiftId);
+
+function postInOpenYear(phone, { tx, shift, master }, item) {
+  const postOn = firstOpenDate(master, shift);
+  // The rest of the shift would be refused in its turn, so it all goes at once.
+  for (const each of itemsOfShift(phone, item).filter(({ unproven }) => !unproven)) {
+    tx.put(each.entity, { ...phone.store.get(each.entity, each.entityId), postOn });
+    tx.enqueue(inOwnName(phone, each));
+  }
+}
+
+function discard({ store }, { tx }, { id, entity, entityId }) {
+  tx.remove(entity, store.get(entity, entityId));
+  tx.dequeue(id);
+}
+
+const FIXES = {
+  joinShift: {
+    fits: (item, store) =>
+      refusedFor(item, 'pointOpenedTwice') &&
+      item.entity === 'shifts' &&
+      store.get('shifts', item.lastError.params.shiftId),
+    apply: (phone, work, item) => joinShifts(phone, work, item.lastError.params.shiftId),
+  },
+  postInOpenYear: {
+    duty: 'administer',
+    fits: (item) => refusedFor(item, 'fiscalYearClosed') && !item.unproven,
+    apply: postInOpenYear,
+  },
+  keepMine: {
+    // An invoice on the server never changes, and no record goes to another shift.
+    fits: ({ status, entity, theirs, shiftId }) =>
+      status === 'conflict' &&
+      entity !== 'invoices' &&
+      theirs &&
+      (theirs.shiftId ?? theirs.id) === shiftId,
+    apply: keepMine,
+  },
+  keepTheirs: {
+    fits: (item) => item.theirs && (needsFix(item) || item.unproven),
+    apply: keepTheirs,
+  },
+  resend: {
+    fits: ({ status, unproven }) => status === 'refused' && !unproven,
+    apply: (phone, { tx }, item) => tx.enqueue(inOwnName(phone, item)),
+  },
+  // For a record from a file whose own phone is lost: a supervisor answers for it.
+  vouch: {
+    fits: ({ unproven }) => unproven,
+    apply: (phone, { tx }, { unproven, ...item }) => tx.enqueue(inOwnName(phone, item)),
+  },
+  discard: {
+    fits: (item) =>
+      !item.theirs &&
+      item.entity !== 'shifts' &&
+      (item.unproven || refusedFor(item, 'alreadySettled')),
+    apply: discard,
+  },
+};
+
+/** The names of the fixes that this user may apply to a queue item, the likeliest first. */
+export function fixesFor({ store, user }, item) {
+  if (!mayEnterBranch(user, store.get('shifts', item.shiftId)?.branchId)) return [];
+  return Object.entries(FIXES)
+    .filter(([, { duty = 'supervise', fits }]) => may(user, duty) && fits(item, store))
+    .map(([name]) => name);
+}
+
+export const applyFix = (phone, itemId, name) =>
+  phone.store.commit((tx) => {
+    const { store } = phone;
+    const item = store.queueItem(itemId);
+    if (!item || !fixesFor(phone, item).includes(name)) fail('fixNotOffered');
+    const sheet = store.sheet(item.shiftId);
+    return FIXES[name].apply(
+      phone,
+      { tx, sheet, shift: sheet.shift, master: masterOf(store) },
+      item,
+    );
+  });
