@@ -19,7 +19,7 @@ function litresOn({ lines }, meterId) {
 }
 
 /** What has happened since a settlement counted the employee's records, as `{ kind, record }`. */
-function changesSince(settlement, employee, { sheet, statement }) {
+export function changesSince(settlement, employee, { sheet, statement }) {
   const countedAt = countedRevisions(settlement.counted);
   const behind = recordsBehind(employee, statement);
   const changes = COUNTED_ENTITIES.flatMap((entity) => {
