@@ -28,22 +28,25 @@ export function createLocale(translations, { language, digits, currency: base, t
     digits === 'arabic' ? text.replace(signs, (sign) => ARABIC_SIGNS[sign]) : text;
   const code = (text) => (direction === 'rtl' && text ? `\u2066${text}\u2069` : text);
 
-  function figure(text) {
-    const shown = inDigits(text, /[\d.,]/g);
-    return /^[-+]/.test(text) ? code(shown) : shown;
-  }
+  const typed = (text) => inDigits(text, /[\d.,]/g);
+  const figure = (text) => (/^[-+]/.test(text) ? code(typed(text)) : typed(text));
 
   const number = (value) => figure(grouped(plain(value)));
   const amount = (value, currency) => grouped(fixed(value, currency.decimals));
   const money = (value, currency = base) => figure(amount(value, currency));
 
-  function formatted(when, format) {
-    const clock = DAY.test(when) ? when : wallClock(when, timeZone);
+  function price(value, currency = base) {
+    const hasMorePlaces = !decimal(value).eq(fixed(value, currency.decimals));
+    return hasMorePlaces ? number(value) : money(value, currency);
+  }
+
+  function formatted(when, format, zone = timeZone) {
+    const clock = DAY.test(when) ? when : wallClock(when, zone);
     return inDigits(moment.utc(clock).format(format), /\d/g);
   }
 
-  const date = (when) => formatted(when, dateFormat);
-  const time = (instant) => formatted(instant, timeFormat);
+  const date = (when, zone) => formatted(when, dateFormat, zone);
+  const time = (instant, zone) => formatted(instant, timeFormat, zone);
 
   function param(value) {
     const text = String(value ?? '');
@@ -72,6 +75,8 @@ export function createLocale(translations, { language, digits, currency: base, t
     code,
     number,
     money,
+    price,
+    typed,
     moneyIn: (value, currency = base) =>
       t('common.moneyIn', { amount: money(value, currency), currency: currency.code }),
     signedMoney: (value, currency = base) =>
@@ -79,7 +84,7 @@ export function createLocale(translations, { language, digits, currency: base, t
     litres: (value) => t('common.litres', { qty: number(value) }),
     date,
     time,
-    dateTime: (instant) => `${date(instant)} ${time(instant)}`,
+    dateTime: (instant, zone) => `${date(instant, zone)} ${time(instant, zone)}`,
     years: ({ start, end }) =>
       [...new Set([start, end].map((day) => formatted(day, 'YYYY')))].join('/'),
     name,

@@ -1,4 +1,4 @@
-import { localeFiles } from './files';
+import { localeFiles } from './localeFiles';
 import { translationsFrom } from './translations';
 
 export const TRANSLATIONS = translationsFrom(localeFiles);

@@ -5,10 +5,11 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { fonts } from '../styles/theme';
 
-export const loadFonts = () =>
-  loadAsync({
-    [fonts.regular]: IBMPlexSansArabic_400Regular,
-    [fonts.semiBold]: IBMPlexSansArabic_600SemiBold,
-    [fonts.bold]: IBMPlexSansArabic_700Bold,
-    ...Ionicons.font,
-  });
+export const FONT_FILES = {
+  [fonts.regular]: IBMPlexSansArabic_400Regular,
+  [fonts.semiBold]: IBMPlexSansArabic_600SemiBold,
+  [fonts.bold]: IBMPlexSansArabic_700Bold,
+  ...Ionicons.font,
+};
+
+export const loadFonts = () => loadAsync(FONT_FILES);

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import castArray from 'lodash/castArray';
 
@@ -6,7 +6,7 @@ import castArray from 'lodash/castArray';
 export async function shareFile({ fileName, mimeType, content }) {
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });
-  const handle = file.open();
+  const handle = file.open(FileMode.Append);
   try {
     for (const piece of castArray(content)) {
       handle.writeBytes(typeof piece === 'string' ? new TextEncoder().encode(piece) : piece);

@@ -10,6 +10,7 @@ import { timers } from '../services/timers';
 import { openTokens } from '../services/tokens';
 import { contextSlice } from './context';
 import { queueChanged, queueSlice, summariseQueue } from './queue';
+import saleForms from './saleForms';
 import { sessionExpired, sessionSlice } from './session';
 import { settingsSlice } from './settings';
 import { endSession } from './signIn';
@@ -41,7 +42,7 @@ export async function openStation(settings) {
 
   const station = { now, store, offline, tokens, api, engine };
   station.redux = configureStore({
-    reducer: combineSlices(sessionSlice, contextSlice, settingsSlice, queueSlice),
+    reducer: combineSlices(sessionSlice, contextSlice, settingsSlice, queueSlice, { saleForms }),
     preloadedState: { settings, queue: summariseQueue(station) },
     middleware: (defaults) => defaults({ thunk: { extraArgument: station } }),
   });

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { useForm, useSettings, useStored } from '..';
+import { useSettings, useStored } from '..';
 import { suggestedDeviceName, suggestedServerUrl } from '../../services/device';
 import { setUp, SETUP_STEPS } from '../../store/setup';
+import { useForm } from './useForm';
 
 /** First-run setup, or a new device code for a phone that was revoked. */
 export function useSetup() {

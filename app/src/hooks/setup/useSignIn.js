@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import noop from 'lodash/noop';
 import { useDispatch, useSelector } from 'react-redux';
-import { useDialog, useForm, useLocale } from '..';
+import { useDialog, useLocale } from '..';
 import { signIn } from '../../store/signIn';
+import { useForm } from './useForm';
 
 export function useSignIn() {
   const dispatch = useDispatch();

@@ -1,0 +1,88 @@
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { PASSWORD, startDemoServer } from '../../e2e/testing/demoServer.js';
+import App from '../App';
+import { TRANSLATIONS } from '../src/locales';
+import { createLocale } from '../src/locales/createLocale';
+import { announceNetwork } from './native/expo-network';
+import { ROOT_DIR } from './rootDir';
+
+configure({ asyncUtilTimeout: 45_000 });
+
+// The app syncs in the background, so its updates cannot all be inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  axios.interceptors.request.clear();
+});
+
+/** A demo server for the tests of this file. It has its fields once they start. */
+export function demoServerForFile() {
+  const server = {};
+  beforeAll(async () => Object.assign(server, await startDemoServer(ROOT_DIR)));
+  afterAll(() => server.stop());
+  return server;
+}
+
+const { t } = createLocale(TRANSLATIONS, { language: 'en' });
+
+const find = (role, name, state) => screen.findByRole(role, { name, ...state });
+const press = async (role, name) => fireEvent.press(await find(role, name, { disabled: false }));
+
+async function field(label) {
+  const labelled = await screen.findAllByLabelText(label);
+  return labelled.find(({ type }) => type === 'TextInput');
+}
+
+/** Drives the rendered app by the same words as the browser tests' phone. */
+const phone = {
+  t,
+  find,
+  field,
+  at: (title) => find('heading', title),
+  see: (words) => screen.findAllByText(words),
+  tap: (name) => press('button', name),
+  choose: (name) => press(/radio|checkbox|switch/, name),
+  fill: async (label, text) => fireEvent.changeText(await field(label), text),
+  back: () => phone.tap(t('common.back')),
+  open: (route) => phone.tap(t(`home.tiles.${route}`)),
+
+  async submitSignIn(username, password = PASSWORD) {
+    await phone.fill(t('signIn.username'), username);
+    await phone.fill(t('signIn.password'), password);
+    await phone.tap(t('signIn.submit'));
+  },
+
+  async signIn(username) {
+    await phone.submitSignIn(username);
+    await phone.tap(t('common.continue'));
+    await find('button', t('home.switchContext'));
+  },
+
+  async offline() {
+    axios.interceptors.request.use(() => Promise.reject(new Error('Network Error')));
+    await act(async () => announceNetwork(false));
+  },
+
+  async online() {
+    axios.interceptors.request.clear();
+    await act(async () => announceNetwork(true));
+  },
+
+  reload() {
+    screen.unmount();
+    render(<App />);
+  },
+};
+
+/** Renders the real app and sets it up. With `as: username` it goes on to Home. */
+export async function launchApp(server, { as } = {}) {
+  render(<App />);
+  await phone.fill(t('setup.address'), server.url);
+  await phone.fill(t('setup.deviceName'), 'Forecourt phone');
+  await phone.fill(t('setup.adminUsername'), 'admin');
+  await phone.fill(t('signIn.password'), PASSWORD);
+  await phone.tap(t('setup.connect'));
+  await phone.at(t('signIn.title'));
+  if (as) await phone.signIn(as);
+  return phone;
+}
