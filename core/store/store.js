@@ -85,6 +85,7 @@ export async function openStore({ files, flushed, now }) {
 
   async function runCommit(work) {
     const { tx, changes } = beginTransaction(get);
+    releaseIdleSheets();
     isCommitting = true;
     try {
       const result = await work(tx);
@@ -99,7 +100,6 @@ export async function openStore({ files, flushed, now }) {
       return result;
     } finally {
       isCommitting = false;
-      releaseIdleSheets();
     }
   }
 

@@ -99,6 +99,7 @@ test('a start reads the open and the queued shifts, and no history', async () =>
 test('memory holds the shifts in use, and the last twelve others', async () => {
   const { store } = await createRig();
   await addClosedShifts(store, 30);
+  await store.loadSheet('a');
   const loaded = store.shifts().filter(({ id }) => store.sheet(id));
   assert.deepEqual(idsOf(loaded).sort(), ['a', ...range(18, 30).map((n) => `old${n}`)]);
 });

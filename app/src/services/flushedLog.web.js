@@ -3,26 +3,31 @@ import { openDB } from 'idb';
 
 const STORES = ['heads', 'texts'];
 // Long enough for a page that is being reloaded to let go.
-const LOCK_WAIT_MS = 2000;
+const LOCK_WAIT_MS = 4000;
 
-let holdsLock = false;
+let lock;
 
-/** Two tabs would each count invoices on their own. The lock lasts as long as the page. */
-async function takeLock() {
-  if (!window.isSecureContext) fail('pageNotSecure');
-  holdsLock ||= await new Promise((resolve) => {
-    const holdForever = () => new Promise(() => resolve(true));
-    navigator.locks
-      .request('table-store', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdForever)
-      .catch(() => resolve(false));
-  });
-  if (!holdsLock) fail('openInAnotherTab');
+/**
+ * A database cannot be upgraded while another tab has it open, so the tab that upgraded it last
+ * is the only one. Unlike a Web Lock, this also works on a station's plain http address.
+ */
+async function waitForLock() {
+  const last = await openDB('lock');
+  last.close();
+  let isMine = false;
+  const db = await openDB('lock', last.version + 1, { upgrade: () => (isMine = true) });
+  if (isMine) return db;
+  db.close();
+  return waitForLock();
 }
 
+/** Refuses a second tab, which would count invoices on its own. */
 export async function openFlushedLog() {
-  await takeLock();
+  lock ??= waitForLock();
+  const timeUp = new Promise((resolve) => setTimeout(resolve, LOCK_WAIT_MS));
+  if (!(await Promise.race([lock, timeUp]))) fail('openInAnotherTab');
   // Asks the browser not to clear unsynced sales when it runs short of space.
-  navigator.storage.persist();
+  navigator.storage?.persist();
   const db = await openDB('log', 1, {
     upgrade: (created) => STORES.forEach((store) => created.createObjectStore(store)),
   });
