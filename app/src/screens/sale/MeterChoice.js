@@ -1,0 +1,57 @@
+import { readingForSale } from '@fuel-station/core/sales/review.js';
+import { meterIdsOf } from '@fuel-station/core/shifts/meters.js';
+import { Dropdown, FieldFrame, Grid, Tile } from '../../components';
+import { useLocale, useMaster } from '../../hooks';
+import { useShiftNames } from '../../hooks/shift/useShiftNames';
+
+const MOST_TILES = 12;
+const MOST_IN_THREE_COLUMNS = 6;
+
+export function MeterChoice({ sale, sheet, focus }) {
+  const { t, price } = useLocale();
+  const names = useShiftNames();
+  const { form, review, problems } = sale;
+  const readings = meterIdsOf(sheet.readings, useMaster()).map((meterId) =>
+    readingForSale(sheet, { ...form, meterId }),
+  );
+  const holderId = review.reading?.employeeId;
+  const isAnothers = holderId && form.employeeId && holderId !== form.employeeId;
+  const hint = isAnothers && t('sale.heldBy', { name: names.employee(holderId) });
+
+  function choose(meterId) {
+    if (meterId !== form.meterId) sale.change({ meterId, readingId: undefined });
+    focus.moveOnFrom('meter');
+  }
+
+  if (readings.length > MOST_TILES) {
+    return (
+      <Dropdown
+        ref={focus.refOf('meter')}
+        label={t('common.meter')}
+        options={readings.map((one) => ({ value: one.meterId, label: names.nozzle(one) }))}
+        value={form.meterId}
+        problem={problems.meterId}
+        hint={hint}
+        onChange={choose}
+      />
+    );
+  }
+  return (
+    <FieldFrame outlined problem={problems.meterId} hint={hint}>
+      <Grid columns={readings.length > MOST_IN_THREE_COLUMNS ? 4 : 3} gap="sm">
+        {readings.map((reading) => (
+          <Tile
+            key={reading.meterId}
+            compact
+            title={names.meter(reading.meterId)}
+            label={names.nozzle(reading)}
+            subtitle={names.product(reading.productId)}
+            value={price(reading.unitPrice)}
+            selected={reading.meterId === form.meterId}
+            onPress={() => choose(reading.meterId)}
+          />
+        ))}
+      </Grid>
+    </FieldFrame>
+  );
+}
