@@ -12,7 +12,8 @@ const isSame = (a, b) =>
 /**
  * The operations that pass some filters, shift by shift from the newest: the phone's first, then
  * those that only the server holds. It reads as far as `loadMore()` asks, and follows the store.
- * `state()` is `{ operations, loading, hasMore, error }`. `pause()` is awaited between shifts.
+ * `state()` is `{ operations, loading, hasMore, isPageFull, error }`; after a page that is not full,
+ * more is for a person to ask for. `pause()` is awaited between shifts.
  */
 export function createOperationList({ store, get, pause }, filters) {
   const query = createQuery(store, filters);
@@ -58,13 +59,13 @@ export function createOperationList({ store, get, pause }, filters) {
     if (changed.length > 0) publish({ operations: allFound() });
   }
 
-  /** Tells if there may be more. It stops early once nobody is listening. */
+  /** It stops early once nobody is listening. */
   async function readPage() {
     let found = 0;
     const isEnough = () => found >= PAGE_SIZE || listeners.size === 0;
     digestOf ??= await store.loadDigests();
     for (const { id } of query.shiftsToRead(digestOf).filter((shift) => !byShift.has(shift.id))) {
-      if (isEnough()) return true;
+      if (isEnough()) return { hasMore: true, isPageFull: true };
       const sheet = await store.readSheet(id);
       if (sheet && note(sheet)) found += byShift.get(id).length;
       await pause();
@@ -77,7 +78,7 @@ export function createOperationList({ store, get, pause }, filters) {
       fromServer.push(...operations);
       found += operations.length;
     }
-    return server.hasMore();
+    return { hasMore: server.hasMore(), isPageFull: isEnough() };
   }
 
   return {
@@ -86,10 +87,7 @@ export function createOperationList({ store, get, pause }, filters) {
     async loadMore() {
       if (state.loading || !state.hasMore) return;
       publish({ loading: true, error: undefined });
-      const outcome = await readPage().then(
-        (hasMore) => ({ hasMore }),
-        (error) => ({ error }),
-      );
+      const outcome = await readPage().catch((error) => ({ error, isPageFull: false }));
       publish({ ...outcome, loading: false, operations: allFound() });
     },
 

@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { readable } from './readable';
 
 export async function pickFile() {
   const { canceled, assets } = await getDocumentAsync({ base64: false });
   if (canceled) return undefined;
-  const [{ name, size, file }] = assets;
-  return { name, size, bytes: async () => new Uint8Array(await file.arrayBuffer()) };
+  return { name: assets[0].name, ...readable(assets[0].file) };
 }

@@ -25,7 +25,7 @@ export const selectSettings = createSelector(
 );
 
 /** Shows a change at once, and takes it back if it cannot be saved. */
-const saveSettings = (change) => async (dispatch, getState) => {
+export const saveSettings = (change) => async (dispatch, getState) => {
   const { settings, session } = getState();
   const changed = { ...settings, ...change(settings, session.user) };
   dispatch(settingsChanged(changed));

@@ -67,7 +67,16 @@ export class File extends Entry {
   open(mode) {
     fs.accessSync(this.path);
     if (mode === FileMode.Truncate) fs.truncateSync(this.path);
-    return { writeBytes: (bytes) => this.write(bytes, { append: true }), close() {} };
+    const handle = {
+      offset: 0,
+      readBytes: (length) =>
+        new Uint8Array(
+          fs.readFileSync(this.path).subarray(handle.offset, (handle.offset += length)),
+        ),
+      writeBytes: (bytes) => this.write(bytes, { append: true }),
+      close() {},
+    };
+    return handle;
   }
 
   async bytes() {
