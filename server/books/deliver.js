@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import { DAY_MS } from '#core/time.js';
 import { commit } from '../db/commit.js';
 import { currentMaster } from '../master/current.js';
-import { forBooks } from './entries.js';
+import { outgoing } from './entries.js';
 import { entriesWhere } from './journal.js';
 import { correctionFor, missingEntries } from './missing.js';
 import { advanceTo, dueEntries, release, setAside } from './outbox.js';
@@ -28,7 +28,7 @@ async function planAdditions({ db, link, books, now }, due) {
       position > link.startsAfter ||
       waiting.some((entry) => entry.position === position) ||
       posted.some((entry) => entry.reference === reference);
-    const ours = stored[source].filter(belongs).map((entry) => forBooks(entry, master));
+    const ours = stored[source].filter(belongs).map((entry) => outgoing(entry, master));
     const overdue = waiting.some(({ sinceMs }) => now() - sinceMs >= WAIT_FOR_PHONES_MS);
     const entries =
       missingEntries(ours, posted) ?? (overdue ? [correctionFor(ours, posted)] : undefined);

@@ -1,16 +1,19 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
+import pick from 'lodash/pick.js';
 import { fail } from '#core/errors.js';
+import { master } from '#core/testing/station.js';
 import { commit } from '../db/commit.js';
+import { putMasterRows } from '../master/rows.js';
 import { startTestServer } from '../testing/server.js';
 import { connect } from './connect.js';
+import { startBooksLink } from './link.js';
 import { removeLink } from './links.js';
 import { testExactlyOnce } from './testing/exactlyOnce.js';
 import { assertEachEntryOnce, startLinkedServer, until } from './testing/linkedServer.js';
 import { journalOn, morning, send, sendMorning } from './testing/morning.js';
 import { createStandInBooks } from './testing/standInBooks.js';
-import { startBooksLink } from './link.js';
 import { takeTurn } from './turns.js';
 
 const refuseCredit = ({ lines }) =>
@@ -62,6 +65,26 @@ test('a refused entry blocks no other, shows its reason to its own branch, and i
   server.wait(30_000);
   assert.equal(await server.deliver(), true);
   await assertEachEntryOnce(server, books);
+});
+
+test('an account code that is changed applies to all that has not left, and reposts nothing', async (t) => {
+  const { sales, settlement, late } = await morning();
+  const books = createStandInBooks();
+  const server = await startLinkedServer(t, books);
+  await send(server, sales, settlement);
+  await server.catchUp();
+  await send(server, late[0]);
+
+  const company = master.need('companies', 'sa');
+  const recoded = {
+    ...company,
+    accounts: { ...company.accounts, cardClearing: '1035', safe: '1015' },
+  };
+  await commit(server.db, (trx, { seq }) => putMasterRows(trx, seq, 'companies', [recoded]));
+  await server.catchUp();
+  const balances = await books.trialBalance();
+  assert.deepEqual(pick(balances, [1010, 1015, 1030, 1035]), { 1010: '335', 1035: '46.6' });
+  assert.equal((await server.status()).waiting, 0);
 });
 
 test('after a new link, books get only what has not left, whether or not they are the same', async (t) => {

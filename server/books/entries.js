@@ -1,3 +1,6 @@
+import groupBy from 'lodash/groupBy.js';
+import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import { mergeLines, reversed } from '#core/journal/lines.js';
 import { withoutBlanks } from '#core/records/index.js';
 
@@ -49,13 +52,21 @@ export function forBooks(entry, master) {
   return { ...entry, lines: entry.lines.map((line) => lineForBooks(line, company, master)) };
 }
 
+/** An entry leaves with today's account codes, so that mending a code mends what waits. */
+export function outgoing(entry, master) {
+  const { accounts } = master.need('companies', entry.companyId);
+  const lines = entry.lines.map((line) => ({ ...line, account: accounts[line.job] }));
+  return forBooks({ ...entry, lines }, master);
+}
+
 export const linesOf = (entries) => entries.flatMap(({ lines }) => lines);
 
 /** The lines that bring the sum of `theirs` to the sum of `ours`. Empty where the two agree. */
-export function differenceOf(ours, theirs, dimensions = ['account', 'party', 'currency']) {
+export function differenceOf(ours, theirs, dimensions = ['job', 'party', 'currency']) {
   const lines = [...linesOf(theirs).map(reversed), ...linesOf(ours)];
-  return mergeLines(
-    lines.map(({ qty, ...line }) => line),
-    dimensions,
-  );
+  const groups = groupBy(lines, (line) => dimensions.map((name) => line[name]).join('\n'));
+  return Object.values(groups).flatMap((alike) => {
+    const sums = mergeLines(alike.map((line) => pick(line, ['amount', 'currencyAmount'])));
+    return sums.map((amounts) => ({ ...omit(alike.at(-1), 'qty'), ...amounts }));
+  });
 }

@@ -52,6 +52,7 @@ async function connectTryton(db, companyId, url, { user, journal }) {
   const problems = await connect({ db }, { companyId, system: 'tryton', settings });
   const reasons = problems.map(({ code, params }) => `\n  ${reasonFor(code, params)}`);
   if (reasons.length > 0) throw new Error(`Nothing was linked.${reasons.join('')}`);
+  console.log('Linked. What waits is posted now, or by the server if you stop this.');
   await refresh(db, companyId);
 }
 
@@ -108,6 +109,6 @@ export function addBooksCommands(program) {
     .addOption(layout.default('general'))
     .option('--journal <name>', 'the journal to name in Odoo’s layout', 'Miscellaneous Operations')
     .option('--out <dir>', 'the folder that keeps every batch (default: "batches" in --data)')
-    .option('--again <number>', 'write an earlier batch again, as it was')
+    .option('--again <number>', 'write the entries of an earlier batch again')
     .action(withDatabase(exportJournal));
 }

@@ -5,11 +5,13 @@ import { join } from 'node:path';
 import { fail } from '#core/errors.js';
 import { commit, readTogether } from '../../db/commit.js';
 import { currentMaster } from '../../master/current.js';
-import { baseCurrencyOf, forBooks } from '../entries.js';
+import { baseCurrencyOf, outgoing } from '../entries.js';
 import { linkOf } from '../links.js';
 import { advanceTo, release, waitingIn, waitingPages } from '../outbox.js';
 import { csvHeading, csvRows } from './csv.js';
 import { recoverBatch, recoveredEntries } from './recovery.js';
+
+const NO_BATCH = 0;
 
 const fileNameOf = (companyId, number) =>
   `${encodeURIComponent(companyId)}-journal-${String(number).padStart(4, '0')}.csv`;
@@ -30,7 +32,7 @@ async function writeBatch(db, { waiting, format }, recovered, path) {
   async function* text() {
     yield csvHeading(options);
     for await (const page of waitingPages(db, waiting)) {
-      const entries = await recovered.subtract(page.map((entry) => forBooks(entry, master)));
+      const entries = await recovered.subtract(page.map((entry) => outgoing(entry, master)));
       count += entries.length;
       yield csvRows(entries, options);
     }
@@ -74,22 +76,21 @@ export async function exportBatch(db, { companyId, dir, ...format }) {
   const path = join(dir, fileNameOf(companyId, number));
   const recovered = recoveredEntries(db, companyId);
   const count = await writeBatch(db, { waiting, format }, recovered, path);
-  if (count === 0) return undefined;
 
   try {
     await commit(db, async (trx) => {
       await requireNoLink(trx, companyId);
-      const contents = JSON.stringify({ waiting, format });
-      await trx.insertInto('booksBatches').values({ companyId, number, contents }).execute();
-      await recovered.markUsed(trx, number);
+      const batch = { companyId, number, contents: JSON.stringify({ waiting, format }) };
+      if (count > 0) await trx.insertInto('booksBatches').values(batch).execute();
+      await recovered.markUsed(trx, count > 0 ? number : NO_BATCH);
       for (const position of waiting.setAside) await release(trx, position);
       await advanceTo(trx, companyId, waiting.through);
     });
   } catch (error) {
-    await rm(path);
+    if (count > 0) await rm(path);
     throw error;
   }
-  return { number, count, path };
+  return count > 0 ? { number, count, path } : undefined;
 }
 
 /** Writes an earlier batch again, in place of a file that was lost. */

@@ -11,6 +11,7 @@ import { trytonDate, trytonDecimal } from './client.js';
 const MOVE = 'account.move';
 const ANY_UUID = '________-____-____-____-____________';
 const LINE_FIELDS = [
+  'description',
   'debit',
   'credit',
   'account.code',
@@ -22,7 +23,7 @@ const LINE_FIELDS = [
 // Tryton's searches leave out what is inactive, and a leaver's last shift must still be posted.
 const ACTIVE_OR_NOT = ['active', 'in', [true, false]];
 
-// A move's number is its entry's reference.
+// A move's number is its entry's reference, and a line's description starts with its job.
 const ofSources = ({ company }, sources) => [
   ['company', '=', company],
   ['OR', ...sources.map((source) => ['number', 'like', `${source}%`])],
@@ -32,6 +33,7 @@ const entryFrom = (move) => ({
   reference: move.number,
   lines: move['lines.'].map((line) =>
     withoutBlanks({
+      job: line.description.split(':')[0],
       account: line['account.'].code,
       party: line['party.']?.code,
       amount: decimal(line.debit).minus(line.credit).toFixed(),
@@ -91,7 +93,7 @@ const onOneSide = (line) =>
 const moveLineFor = (line, idOf) => ({
   account: idOf.account(line.account),
   party: line.party && idOf.party(line.party),
-  description: line.label && oneLine(line.label),
+  description: line.label ? `${line.job}: ${oneLine(line.label)}` : line.job,
   ...mapValues(sidesOf(line), trytonDecimal),
   ...(line.currency && {
     second_currency: idOf.currency(line.currency),

@@ -103,8 +103,8 @@ test('lines carry their party and their second currency', async (t) => {
 test('a line whose two amounts have opposite signs is taken, and reads back the same', async () => {
   const tryton = openTryton((await createTrytonCompany()).settings);
   const lines = [
-    { account: '1010', amount: '0.25', currency: 'USD', currencyAmount: '-1.00' },
-    { account: '5910', amount: '-0.25', label: 'two\nlines' },
+    { job: 'safe', account: '1010', amount: '0.25', currency: 'USD', currencyAmount: '-1.00' },
+    { job: 'exchange', account: '5910', amount: '-0.25', label: 'two\nlines' },
   ];
   const entries = [{ reference: 'a/2', date: '2027-01-05', description: 'تسوية\tمعدلة', lines }];
   await tryton.post([{ source: 'a', after: 0, entries }]);
