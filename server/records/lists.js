@@ -46,7 +46,9 @@ function strandsOf(db, master, filters) {
   if (shiftId) return [['shiftId', '=', shiftId]];
   if (employeeId && entity !== 'shifts') return [['employeeId', '=', employeeId]];
   if (pointId) return [['pointId', '=', pointId]];
-  return branchIds.map((id) => ['branchId', '=', id]);
+  const { branchId, formerBranchIds = [] } = master.get('employees', employeeId) ?? {};
+  const worked = (id) => !employeeId || id === branchId || formerBranchIds.includes(id);
+  return branchIds.filter(worked).map((id) => ['branchId', '=', id]);
 }
 
 const hasRecordsOf = (employeeId) => (eb) =>
