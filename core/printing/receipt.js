@@ -1,6 +1,7 @@
 import uniq from 'lodash/uniq.js';
 import { decimal, negate } from '../money.js';
 import { isSold } from '../records/sheet.js';
+import { isChange } from '../sales/payments.js';
 import { isolated } from './bidi.js';
 import { taxQrText } from './taxQr.js';
 import { section, ticket } from './ticket.js';
@@ -43,14 +44,14 @@ function identityLines(invoice, { sheet, company, words, locale: { t, code, date
 function saleSections(invoice, { base, company, words, locale }) {
   // A draft may have been set aside before any figure was typed.
   if (!invoice.total) return [];
-  const { code, number, litres, money, moneyIn } = locale;
+  const { code, number, litres, price, money, moneyIn } = locale;
   const rate = code(`${number(decimal(invoice.taxRate ?? 0).times(100))}%`);
   const line = (key, value) => ({ ...words.requiredLabel(key, { rate }), value });
   return [
     section([
       line('product', words.requiredName('product')),
       line('qty', litres(invoice.qty)),
-      line(invoice.priceInclTax ? 'price' : 'priceBeforeTax', number(invoice.unitPrice)),
+      line(invoice.priceInclTax ? 'price' : 'priceBeforeTax', price(invoice.unitPrice, base)),
     ]),
     section([
       line('net', money(invoice.net, base)),
@@ -64,8 +65,8 @@ function paymentLines(payment, invoice, { master, base, locale }) {
   const { t, name, code, number, money, moneyIn } = locale;
   const { amount, baseAmount, couponSerial, faceValue, rate } = payment;
   const currency = master.get('currencies', payment.currencyId);
-  const isChange = amount.startsWith('-') !== Boolean(invoice.reversesId);
-  if (isChange) {
+  // A reversal has every sign turned.
+  if (isChange(payment) !== Boolean(invoice.reversesId)) {
     return [{ label: t('print.change'), value: money(negate(amount, base.decimals), base) }];
   }
   const isForeign = payment.currencyId !== base.id;

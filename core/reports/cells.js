@@ -1,4 +1,5 @@
-import { decimal, isZero } from '../money.js';
+import { isZero } from '../money.js';
+import { verdictOf } from '../settlement/record.js';
 import { placesOf } from './fields.js';
 
 const TABLE_NAMED_BY = {
@@ -13,7 +14,7 @@ const TABLE_NAMED_BY = {
 
 const DIFFERENCES = ['netDifference', 'drawerDifference'];
 const TONES = {
-  surplus: 'good',
+  surplus: 'warning',
   shortage: 'bad',
   charged: 'bad',
   writtenOff: 'bad',
@@ -54,11 +55,10 @@ export function cellText(field, row, { master, base, locale }) {
   return format(row[field], { decimals: placesOf(field, row, { master, base }) });
 }
 
-/** Whether a figure is `good`, `bad` or a `warning`. Most are none of these. */
+/** Whether a figure is `bad` or a `warning`. Most are neither. */
 export function toneOf(field, row) {
   if (isZero(row[field])) return undefined;
-  if (!DIFFERENCES.includes(field)) return TONES[field];
-  return decimal(row[field]).lt(0) ? 'bad' : 'good';
+  return TONES[DIFFERENCES.includes(field) ? verdictOf(row[field]) : field];
 }
 
 export const periodText = (from, to, { t, date }) =>

@@ -168,3 +168,6 @@ const settlements = {
 export const REPORTS = { sales, settlements };
 export const SUBJECTS = Object.keys(REPORTS);
 export const REPORT_TYPES = Object.keys(sales);
+export const EVERY_REPORT = SUBJECTS.flatMap((subject) =>
+  REPORT_TYPES.map((type) => ({ subject, type })),
+);

@@ -3,7 +3,7 @@ import { decimal, greatest, LITRE_PLACES, litres, sum } from '../money.js';
 import { SALE_TYPES } from '../records/fields.js';
 import { settlementOf } from '../settlement/record.js';
 import { employeeIn, statementOf } from '../settlement/statement.js';
-import { changesSince } from '../settlement/status.js';
+import { standingOf } from '../settlement/status.js';
 import { bySaleType, totalOf, totalsOf } from '../settlement/totals.js';
 
 // These give settlements as they were posted and signed, whatever has been invoiced since.
@@ -44,8 +44,8 @@ export function eachSettlement(sheet, context) {
   const figures = settled(sheet, context);
   const stateOf = (settlement) => {
     const employee = employeeIn(statement, settlement.employeeId);
-    if (changesSince(settlement, employee, { sheet, statement }).length > 0) return 'needsRevision';
-    return settlement.revision > 1 ? 'revised' : 'posted';
+    const { state } = standingOf(employee, { sheet, statement });
+    return state === 'posted' && settlement.revision > 1 ? 'revised' : state;
   };
   return settlementsIn(sheet).map((settlement, index) => ({
     ...figures[index],

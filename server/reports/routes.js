@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import * as field from '#core/records/fields.js';
-import { REPORT_TYPES, SUBJECTS } from '#core/reports/definitions.js';
+import { EVERY_REPORT } from '#core/reports/definitions.js';
 import { MAX_PAGE_ROWS, MAX_SHIFTS_LEFT_OUT } from '#core/reports/fold.js';
 import { filter, listQuery } from '../records/schemas.js';
 import { reportOnServer } from './report.js';
@@ -18,16 +18,14 @@ const querystring = listQuery.omit({ search: true }).extend({
 });
 
 export default async function reportRoutes(app) {
-  for (const subject of SUBJECTS) {
-    for (const type of REPORT_TYPES) {
-      const schema = {
-        tags: ['reports'],
-        summary: `The ${type} report on ${subject}`,
-        querystring,
-      };
-      app.get(`/reports/${subject}/${type}`, { config: { duty: 'report' }, schema }, (request) =>
-        reportOnServer(app.db, request.user, { ...request.query, subject, type }),
-      );
-    }
+  for (const { subject, type } of EVERY_REPORT) {
+    const schema = {
+      tags: ['reports'],
+      summary: `The ${type} report on ${subject}`,
+      querystring,
+    };
+    app.get(`/reports/${subject}/${type}`, { config: { duty: 'report' }, schema }, (request) =>
+      reportOnServer(app.db, request.user, { ...request.query, subject, type }),
+    );
   }
 }

@@ -4,7 +4,7 @@ import times from 'lodash/times.js';
 import { fixed, plain, sum } from '#core/money.js';
 import { reverseInvoice } from '#core/phone/corrections.js';
 import { putAndQueue } from '#core/phone/phone.js';
-import { REPORT_TYPES, SUBJECTS } from '#core/reports/definitions.js';
+import { EVERY_REPORT, REPORT_TYPES } from '#core/reports/definitions.js';
 import { reportOnPhone } from '#core/reports/onPhone.js';
 import { createSampler } from '#core/sample/sampler.js';
 import { createApi } from '#core/sync/api.js';
@@ -16,7 +16,6 @@ import { ingest } from '../records/ingest.js';
 import { startStation } from '../records/testing/station.js';
 
 const NOW_MS = MORNING_MS + 5 * DAY_MS;
-const ALL = SUBJECTS.flatMap((subject) => REPORT_TYPES.map((type) => ({ subject, type })));
 
 /** Twelve settled shifts at three points. Each then gets a late invoice and a late reversal. */
 async function workFourDays() {
@@ -98,7 +97,7 @@ test('each filter splits every report without losing or doubling anything', asyn
     shifts.map(({ id }) => ({ shiftId: id })),
     [{ to: '2027-01-05' }, { from: '2027-01-06', to: '2027-01-07' }, { from: '2027-01-08' }],
   ];
-  for (const { subject, type } of ALL) {
+  for (const { subject, type } of EVERY_REPORT) {
     const totalsFor = async (filters) => (await read(`${subject}/${type}`, filters)).totals;
     const whole = await totalsFor();
     for (const split of splits) {
@@ -124,7 +123,7 @@ test('the phone gives the server’s report, offline and with shifts still to sy
   const apiOver = (request) => ({ get: (...args) => createApi(request).get(token, ...args) });
   const noNetwork = () => Promise.reject(new Error('no network'));
 
-  for (const { subject, type } of ALL) {
+  for (const { subject, type } of EVERY_REPORT) {
     const whole = await read(`${subject}/${type}`);
     for (const [coverage, request] of [
       ['both', behind.request],
