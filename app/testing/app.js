@@ -1,6 +1,7 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { PASSWORD, startDemoServer } from '../../e2e/testing/demoServer.js';
+import { known } from '../../e2e/testing/localeFiles.js';
 import App from '../App';
 import { TRANSLATIONS } from '../src/locales';
 import { createLocale } from '../src/locales/createLocale';
@@ -23,7 +24,8 @@ export function demoServerForFile() {
   return server;
 }
 
-const { t } = createLocale(TRANSLATIONS, { language: 'en' });
+const english = createLocale(TRANSLATIONS, { language: 'en' });
+const t = (key, params) => known(english.t(key, params));
 
 const find = (role, name, state) => screen.findByRole(role, { name, ...state });
 const press = async (role, name) => fireEvent.press(await find(role, name, { disabled: false }));

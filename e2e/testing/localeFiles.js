@@ -11,3 +11,9 @@ export function readLocaleFiles(rootDir) {
       .map((path) => [path, JSON.parse(readFileSync(join(folder, path), 'utf8'))]),
   );
 }
+
+/** A missing string reads the same in the app and in a test, so the test would pass on it. */
+export function known(text) {
+  if (text.startsWith('[missing')) throw new Error(text);
+  return text;
+}

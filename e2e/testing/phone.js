@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PASSWORD } from './demoServer.js';
+import { known } from './localeFiles.js';
 import { SCREENSHOT_DIR } from './places.js';
 import { localeFor } from './strings.js';
 
@@ -136,7 +137,7 @@ export async function openPhone(browser, url, { language = 'en', size = 'phone',
     page,
     uncaught: [],
     locale: localeFor({ language }),
-    t: (key, params) => phone.locale.t(key, params),
+    t: (key, params) => known(phone.locale.t(key, params)),
     /** Tells the driver that the app now has another `language` or `digits`. */
     expect: (options) => (phone.locale = localeFor(options)),
     ...finders(page),

@@ -29,6 +29,6 @@ const styles = StyleSheet.create({
     borderColor: tones.bad.color,
     borderRadius: radius.bar,
     borderWidth: 2,
-    padding: space.xs,
+    padding: space.sm,
   },
 });

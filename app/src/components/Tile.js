@@ -5,10 +5,11 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A tappable card in a grid. With `selected` it is one of several choices. */
-export function Tile({ title, label = title, subtitle, value, icon, badge, ...props }) {
+export function Tile({ title, label = title, subtitle, value, icon, badge, large, ...props }) {
   const { selected, disabledReason, disabled = Boolean(disabledReason), compact, onPress } = props;
   const isChoice = selected !== undefined;
   const { color, tint } = disabled || selected === false ? tones.neutral : tones.accent;
+  const titleVariant = compact ? 'label' : 'strong';
   const note = disabledReason || subtitle;
   return (
     <Touchable
@@ -31,7 +32,7 @@ export function Tile({ title, label = title, subtitle, value, icon, badge, ...pr
         </View>
       )}
       <Text
-        variant={compact ? 'label' : 'strong'}
+        variant={large ? 'figure' : titleVariant}
         color={selected || disabled ? color : undefined}
         align="center"
       >

@@ -17,6 +17,7 @@ export { Pill, SyncPill } from './Pill';
 export { ProgressBar } from './ProgressBar';
 export { Row } from './Row';
 export { Screen } from './Screen';
+export { SectionTitle } from './SectionTitle';
 export { Segmented } from './Segmented';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';

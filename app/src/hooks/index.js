@@ -13,5 +13,5 @@ export { useSettings } from './useSettings';
 export { useSheet } from './useSheet';
 export { useMaster, useStored } from './useStored';
 export { useSync } from './useSync';
-export { useMay, useUser } from './useUser';
+export { useMay, useUser, useUserName } from './useUser';
 export { useWorkplace } from './useWorkplace';

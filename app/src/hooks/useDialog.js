@@ -13,7 +13,9 @@ export function useDialog() {
       return Boolean(await choose({ tone, choices: [yes], ...prompt }));
     }
 
-    const showError = (error) =>
+    // Sign-in already says that a session has ended.
+    const showError = async (error) =>
+      error.code !== 'unauthorized' &&
       alert({ tone: 'bad', title: t('common.failed'), message: reason(error) });
 
     return { choose, alert, confirm, showError };

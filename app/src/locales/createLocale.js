@@ -16,7 +16,7 @@ const grouped = (text) => text.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d
  * and `timeZone` the branch's.
  */
 export function createLocale(translations, { language, digits, currency: base, timeZone }) {
-  const { direction, dateFormat, timeFormat } = translations[language].language;
+  const { direction, dateFormat, timeFormat, currencySigns } = translations[language].language;
   const i18n = new I18n(translations, {
     locale: language,
     defaultLocale: FALLBACK_LANGUAGE,
@@ -58,6 +58,7 @@ export function createLocale(translations, { language, digits, currency: base, t
   i18n.interpolate = (_i18n, text, params) =>
     text.replace(/%\{(\w+)\}/g, (_placeholder, name) => param(params[name]));
 
+  const signOf = (currency) => currencySigns[currency.code] ?? currency.code;
   const name = (row) => nameOf(row, language);
 
   function reason(error) {
@@ -77,8 +78,9 @@ export function createLocale(translations, { language, digits, currency: base, t
     money,
     price,
     typed,
+    currency: signOf,
     moneyIn: (value, currency = base) =>
-      t('common.moneyIn', { amount: money(value, currency), currency: currency.code }),
+      t('common.moneyIn', { amount: money(value, currency), currency: signOf(currency) }),
     signedMoney: (value, currency = base) =>
       figure(`${decimal(value).gt(0) ? '+' : ''}${amount(value, currency)}`),
     litres: (value) => t('common.litres', { qty: number(value) }),

@@ -24,12 +24,13 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const SETUP = { name: 'Setup', component: SetupScreen };
 const SIGN_IN = { name: 'SignIn', component: SignInScreen, options: { gestureEnabled: false } };
 const CONTEXT = { name: 'Context', component: ContextScreen };
+const GATE = [SIGN_IN, SETUP];
 
 function routesAt(stage, { user, expired }) {
   if (stage === 'Setup') return [SETUP];
-  if (stage === 'SignIn') return [SIGN_IN, SETUP];
+  if (stage === 'SignIn') return GATE;
   const work = stage === 'Home' ? routesFor(user) : [];
-  return [...work, CONTEXT, ...(expired ? [SIGN_IN, SETUP] : [])];
+  return [...work, CONTEXT, ...(expired ? GATE : [])];
 }
 
 function OnTop({ children }) {
@@ -45,14 +46,19 @@ export function AppNavigator() {
   const stage = useStage();
 
   // Sign-in covers the screens of an expired session, so nothing typed in them is lost.
-  useEffect(() => {
-    if (session.expired) navigation.navigate('SignIn');
-  }, [session.expired, stage, navigation]);
+  function coverIfExpired() {
+    if (!session.expired || !navigation.isReady()) return;
+    const { name } = navigation.getCurrentRoute();
+    if (!GATE.some((route) => route.name === name)) navigation.navigate('SignIn');
+  }
+  useEffect(coverIfExpired);
 
   return (
     <NavigationContainer
       key={`${stage} ${session.user?.id}`}
       ref={navigation}
+      onReady={coverIfExpired}
+      onStateChange={coverIfExpired}
       theme={THEME}
       direction={direction}
       documentTitle={{ formatter: () => t('common.appName') }}

@@ -59,4 +59,5 @@ export const moveServer = (form) => async (dispatch, _getState, station) => {
   await station.tokens.keep(await signInAdmin(api, { ...credentials, deviceCode }));
   await dispatch(saveDeviceSettings({ serverUrl }));
   station.engine.networkChanged(true);
+  return serverUrl;
 };

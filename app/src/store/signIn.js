@@ -65,7 +65,7 @@ export const signIn = (form) => async (dispatch, getState, station) => {
 /** After a 401: the user signs in again, and only online if the server has revoked them. */
 export const endSession = (user, error) => (dispatch, getState, station) => {
   if (getState().session.user?.id === user.id) dispatch(sessionExpired());
-  return error?.params.revoked ? forget(station, user) : station.tokens.drop(user);
+  return error.params.revoked ? forget(station, user) : station.tokens.drop(user);
 };
 
 export const askServer = (path, query) => async (dispatch, getState, station) => {

@@ -11,15 +11,17 @@ import { openTokens } from '../services/tokens';
 import { contextSlice } from './context';
 import { queueChanged, queueSlice, summariseQueue } from './queue';
 import saleForms from './saleForms';
-import { sessionExpired, sessionSlice } from './session';
+import { sessionSlice } from './session';
 import { settingsSlice } from './settings';
 import { endSession } from './signIn';
 
 function sessionsOn({ offline, tokens, redux }) {
-  const signedInId = redux.getState().session.user?.id;
-  return sortBy(offline.users(), ({ id }) => id !== signedInId)
+  const { session } = redux.getState();
+  const isAway = (user) => session.expired || user.id !== session.user?.id;
+  // A signed-in user with no token is listed too, so that the server's 401 leads to Sign-in.
+  return sortBy(offline.users(), isAway)
     .map((user) => ({ user, token: tokens.of(user) }))
-    .filter(({ token }) => token);
+    .filter(({ user, token }) => token || !isAway(user));
 }
 
 /** Opens all that lasts as long as the app does. Thunks get it as their third argument. */
@@ -51,16 +53,8 @@ export async function openStation(settings) {
 
 /** Syncs while the app is in the foreground, until the function that it returns is called. */
 export function keepSyncing(station) {
-  const { store, engine, redux, tokens } = station;
-
-  function report() {
-    const { session, queue } = redux.getState();
-    const cameOnline = engine.status().online && !queue.online;
-    redux.dispatch(queueChanged(summariseQueue(station)));
-    // Someone who signed in offline with no token can get one now.
-    if (cameOnline && session.user && !tokens.of(session.user)) redux.dispatch(sessionExpired());
-  }
-
+  const { store, engine, redux } = station;
+  const report = () => redux.dispatch(queueChanged(summariseQueue(station)));
   const stops = [
     store.subscribe(report),
     engine.subscribe(report),

@@ -1,10 +1,11 @@
 import { may } from '@fuel-station/core/roles.js';
+import { useNavigation } from '@react-navigation/native';
 import { useLocale, useStored, useSync, useUser, useWorkplace } from '..';
 import { useOpenShifts } from '../shift/useOpenShifts';
 
 const TILES = [
   { route: 'NewSale', icon: 'add-circle-outline', duty: 'sell' },
-  { route: 'Shifts', icon: 'speedometer-outline', duty: 'sell' },
+  { route: 'Shifts', icon: 'speedometer-outline' },
   { route: 'Operations', icon: 'receipt-outline' },
   { route: 'Settlements', icon: 'wallet-outline', duty: 'supervise' },
   { route: 'Reports', icon: 'bar-chart-outline', duty: 'report' },
@@ -15,6 +16,7 @@ const TILES = [
 
 export function useHome() {
   const { t, number } = useLocale();
+  const navigation = useNavigation();
   const user = useUser();
   const { branchId, readOnly } = useWorkplace();
   const { refused } = useSync();
@@ -29,11 +31,17 @@ export function useHome() {
     return route === 'NewSale' && readOnly ? t('home.yearClosed') : undefined;
   }
 
-  const tiles = TILES.map((tile) => {
+  const [mainTile, ...tiles] = TILES.map((tile) => {
     const disabledReason = whyDisabled(tile);
     const count = disabledReason ? 0 : counts[tile.route];
-    return { ...tile, disabledReason, badge: count > 0 ? number(count) : undefined };
+    return {
+      ...tile,
+      title: t(`home.tiles.${tile.route}`),
+      badge: count > 0 ? number(count) : undefined,
+      disabledReason,
+      onPress: () => navigation.navigate(tile.route),
+    };
   }).filter(({ hideIfDisabled, disabledReason }) => !(hideIfDisabled && disabledReason));
 
-  return { tiles, openShifts, maySell: may(user, 'sell') && !readOnly };
+  return { mainTile, tiles, openShifts, maySell: may(user, 'sell') && !readOnly };
 }

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { useSettings, useStored } from '..';
+import { useForm, useSettings, useStored } from '..';
 import { suggestedDeviceName, suggestedServerUrl } from '../../services/device';
 import { setUp, SETUP_STEPS } from '../../store/setup';
-import { useForm } from './useForm';
 
 /** First-run setup, or a new device code for a phone that was revoked. */
 export function useSetup() {
@@ -17,13 +16,14 @@ export function useSetup() {
   const [failure, setFailure] = useState();
   const isRepeat = Boolean(serverUrl && device);
 
-  const blank = {
+  const initial = {
     address: serverUrl ?? suggestedServerUrl,
     deviceName: device?.name ?? suggestedDeviceName,
     username: '',
     password: '',
   };
-  const form = useForm(blank, async (_phone, values) => {
+
+  async function connect(_phone, values) {
     setFailure(undefined);
     try {
       await dispatch(setUp(values, setStep));
@@ -34,8 +34,9 @@ export function useSetup() {
     } finally {
       setStep(undefined);
     }
-  });
+  }
 
+  const form = useForm(connect, { initial, guarded: false });
   const progress = step && { step, done: SETUP_STEPS.indexOf(step) + 1, total: SETUP_STEPS.length };
   return { ...form, isRepeat, progress, failure };
 }

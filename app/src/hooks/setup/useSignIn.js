@@ -1,9 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import noop from 'lodash/noop';
 import { useDispatch, useSelector } from 'react-redux';
-import { useDialog, useLocale } from '..';
+import { useDialog, useForm, useLocale } from '..';
 import { signIn } from '../../store/signIn';
-import { useForm } from './useForm';
 
 export function useSignIn() {
   const dispatch = useDispatch();
@@ -15,6 +14,7 @@ export function useSignIn() {
   usePreventRemove(expired, noop);
 
   async function offerSetup(error) {
+    if (error.code !== 'deviceRevoked') throw error;
     const question = {
       title: t('signIn.revoked'),
       message: reason(error),
@@ -23,12 +23,10 @@ export function useSignIn() {
     if (await confirm(question)) navigation.navigate('Setup');
   }
 
-  const form = useForm({ username: user?.username ?? '', password: '' }, (_phone, values) =>
-    dispatch(signIn(values)).catch((error) => {
-      if (error.code !== 'deviceRevoked') throw error;
-      return offerSetup(error);
-    }),
-  );
+  const form = useForm((_phone, values) => dispatch(signIn(values)).catch(offerSetup), {
+    initial: { username: user?.username ?? '', password: '' },
+    guarded: false,
+  });
 
   return { ...form, expired };
 }

@@ -1,22 +1,23 @@
 import { Grid, IconButton, Screen, Tile } from '../../components';
-import { useLocale, useSync, useUser, useWorkplace } from '../../hooks';
+import { useLocale, useSync, useUserName, useWorkplace } from '../../hooks';
 import { useHome } from '../../hooks/home/useHome';
 import { useSignOut } from '../../hooks/setup/useSignOut';
 import { SyncFigures } from '../sync/SyncFigures';
 import { HomeNotices } from './HomeNotices';
+import { MainTile } from './MainTile';
 import { NoShiftCard, ShiftCard } from './ShiftCard';
 
 export function HomeScreen({ navigation }) {
   const { t, name, years } = useLocale();
-  const user = useUser();
+  const userName = useUserName();
   const { branch, fiscalYear } = useWorkplace();
   const { invoicesWaiting, refreshMaster } = useSync();
-  const { tiles, openShifts, maySell } = useHome();
+  const { mainTile, tiles, openShifts, maySell } = useHome();
   const signOut = useSignOut();
   return (
     <Screen
       title={name(branch)}
-      subtitle={t('home.subtitle', { user: user.name ?? user.username, year: years(fiscalYear) })}
+      subtitle={t('home.subtitle', { user: userName, year: years(fiscalYear) })}
       onRefresh={refreshMaster}
       actions={
         <>
@@ -35,21 +36,15 @@ export function HomeScreen({ navigation }) {
       ) : (
         <Grid columns={1} wideColumns={Math.min(openShifts.length, 2)}>
           {openShifts.map((shift) => (
-            <ShiftCard key={shift.id} shift={shift} maySell={maySell} />
+            <ShiftCard key={shift.id} shift={shift} />
           ))}
         </Grid>
       )}
       <SyncFigures label={t('home.invoicesWaiting')} count={invoicesWaiting} />
-      <Grid>
-        {tiles.map(({ route, icon, badge, disabledReason }) => (
-          <Tile
-            key={route}
-            title={t(`home.tiles.${route}`)}
-            icon={icon}
-            badge={badge}
-            disabledReason={disabledReason}
-            onPress={() => navigation.navigate(route)}
-          />
+      <MainTile {...mainTile} />
+      <Grid wideColumns={3}>
+        {tiles.map((tile) => (
+          <Tile key={tile.route} {...tile} />
         ))}
       </Grid>
     </Screen>

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button, Card, Icon, Inline, Pill, Stack, Text } from '../../components';
 import { useLocale, useMaster, useStored } from '../../hooks';
 
-export function ShiftCard({ shift, maySell }) {
+export function ShiftCard({ shift }) {
   const { t, name, dateTime, moneyIn } = useLocale();
   const navigation = useNavigation();
   const point = name(useMaster().get('points', shift.pointId));
@@ -14,7 +14,7 @@ export function ShiftCard({ shift, maySell }) {
       title={point}
       label={t('home.shiftAt', { point })}
       aside={<Pill tone="good" label={t('home.shiftOpen')} />}
-      onPress={maySell ? () => navigation.navigate('Shift', { shiftId: shift.id }) : undefined}
+      onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}
     >
       <Inline>
         <Stack gap="none" grow>
@@ -25,7 +25,7 @@ export function ShiftCard({ shift, maySell }) {
             {t('home.shiftSummary', { count: sold.length, since: dateTime(shift.openedAt) })}
           </Text>
         </Stack>
-        {maySell && <Icon name="chevron-forward" />}
+        <Icon name="chevron-forward" />
       </Inline>
     </Card>
   );
@@ -46,7 +46,7 @@ export function NoShiftCard({ maySell }) {
           <Button
             small
             kind="secondary"
-            label={t('home.joinByFile')}
+            label={t('handOver.title')}
             onPress={() => navigation.navigate('HandOver')}
           />
         </Inline>

@@ -1,1 +1,7 @@
-export default [];
+import { FieldOrderScreen } from './FieldOrderScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export default [
+  { name: 'Settings', component: SettingsScreen },
+  { name: 'FieldOrder', component: FieldOrderScreen, duty: 'administer' },
+];

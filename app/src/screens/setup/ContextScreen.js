@@ -1,5 +1,5 @@
 import { Button, Card, EmptyState, Grid, IconButton, Notice, Screen, Tile } from '../../components';
-import { useAction, useLocale, useSync, useUser } from '../../hooks';
+import { useAction, useLocale, useSync, useUser, useUserName } from '../../hooks';
 import { useContextChoice } from '../../hooks/setup/useContextChoice';
 import { useSignOut } from '../../hooks/setup/useSignOut';
 
@@ -60,7 +60,8 @@ function Choices({ companies, branches, fiscalYears, chosen, choose }) {
 
 export function ContextScreen() {
   const { t } = useLocale();
-  const user = useUser();
+  const { role } = useUser();
+  const userName = useUserName();
   const signOut = useSignOut();
   const { refreshMaster } = useSync();
   const refresh = useAction(refreshMaster);
@@ -68,7 +69,7 @@ export function ContextScreen() {
   return (
     <Screen
       title={t('context.title')}
-      subtitle={`${user.name ?? user.username} · ${t(`common.roles.${user.role}`)}`}
+      subtitle={`${userName} · ${t(`common.roles.${role}`)}`}
       actions={<IconButton icon="log-out-outline" label={t('home.switchUser')} onPress={signOut} />}
       onRefresh={refreshMaster}
       footer={

@@ -15,15 +15,15 @@ export function CredentialFields({ form, usernameLabel, ref }) {
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => password.current.focus()}
-        {...form.field('username')}
+        {...form.text('username')}
       />
       <PasswordField
         ref={password}
         label={t('signIn.password')}
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={form.submit}
-        {...form.field('password')}
+        onSubmitEditing={form.button.onPress}
+        {...form.text('password')}
       />
     </>
   );

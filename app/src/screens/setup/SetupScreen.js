@@ -22,11 +22,7 @@ function Connect({ form }) {
         </>
       )}
       {failure && <Notice tone="bad" title={reason(failure)} message={t('setup.failureHint')} />}
-      <Button
-        label={t(failure ? 'common.retry' : 'setup.connect')}
-        busy={form.busy}
-        onPress={form.submit}
-      />
+      <Button label={t(failure ? 'common.retry' : 'setup.connect')} {...form.button} />
     </Stack>
   );
 }
@@ -49,7 +45,7 @@ export function SetupScreen() {
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => deviceName.current.focus()}
-        {...form.field('address')}
+        {...form.text('address')}
       />
       <Field
         ref={deviceName}
@@ -59,7 +55,7 @@ export function SetupScreen() {
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => username.current.focus()}
-        {...form.field('deviceName')}
+        {...form.text('deviceName')}
       />
       <CredentialFields ref={username} form={form} usernameLabel={t('setup.adminUsername')} />
     </Screen>

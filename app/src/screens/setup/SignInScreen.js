@@ -16,7 +16,7 @@ export function SignInScreen() {
       <Welcome title={t('signIn.welcome')} hint={t('signIn.hint')} />
       {form.expired && <Notice title={t('errors.unauthorized')} message={t('signIn.workKept')} />}
       <CredentialFields form={form} usernameLabel={t('signIn.username')} />
-      <Button label={t('signIn.submit')} busy={form.busy} onPress={form.submit} />
+      <Button label={t('signIn.submit')} {...form.button} />
       <Text variant="caption" align="center">
         {code(device.code)} · {device.name}
       </Text>

@@ -1,5 +1,6 @@
 import { Figure, Grid, Inline, Pill } from '../../components';
 import { useLocale, useSync } from '../../hooks';
+import { useNow } from '../../hooks/useNow';
 
 const BADGES = {
   online: { tone: 'good', icon: 'cloud-done-outline' },
@@ -9,19 +10,22 @@ const BADGES = {
 export function SyncFigures({ label, count }) {
   const { t, number, date, time } = useLocale();
   const { online, lastSyncAt } = useSync();
+  const today = date(useNow());
   const link = online ? 'online' : 'offline';
+  const when = (instant) => (date(instant) === today ? time(instant) : date(instant));
   return (
     <Grid wideColumns={2}>
-      <Figure label={label} value={number(count)} tone={count > 0 ? 'warning' : 'good'}>
+      <Figure
+        label={label}
+        value={number(count)}
+        note={t(count > 0 ? 'sync.safeHere' : 'sync.nothingWaits')}
+        tone={count > 0 ? 'warning' : 'good'}
+      />
+      <Figure label={t('sync.lastSync')} value={lastSyncAt ? when(lastSyncAt) : t('sync.never')}>
         <Inline>
           <Pill label={t(`sync.${link}`)} {...BADGES[link]} />
         </Inline>
       </Figure>
-      <Figure
-        label={t('sync.lastSync')}
-        value={lastSyncAt ? time(lastSyncAt) : t('sync.never')}
-        note={lastSyncAt && date(lastSyncAt)}
-      />
     </Grid>
   );
 }
