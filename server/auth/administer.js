@@ -55,11 +55,14 @@ export async function requireUser(db, username) {
   return userFrom(row);
 }
 
+const isWorkingAdmin = ({ role, hasPassword, revoked }) =>
+  role === 'admin' && hasPassword && !revoked;
+
 /** A commit that is undone if it leaves nobody to set up phones. */
 const keepingAnAdmin = (db, change) =>
   commit(db, async (trx) => {
     await change(trx);
-    if (!(await listUsers(trx)).some(({ role, hasPassword }) => role === 'admin' && hasPassword)) {
+    if (!(await listUsers(trx)).some(isWorkingAdmin)) {
       throw new Error('That would leave no admin. Add another one first.');
     }
   });

@@ -1,6 +1,7 @@
 import { fail } from '#core/errors.js';
 import { requireDuty } from '#core/roles.js';
 import { holderOf } from './tokens.js';
+import { userFrom } from './users.js';
 
 export const tokenOf = ({ headers }) => /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
 
@@ -14,7 +15,7 @@ export function guardRoutes(app) {
     const { config } = request.routeOptions;
     if (config.public || request.is404) return;
     const token = tokenOf(request) ?? fail('unauthorized');
-    request.user = (await holderOf(app.db, token, app.now())) ?? fail('unauthorized');
+    request.user = userFrom(await holderOf(app.db, token, app.now()));
     if (config.duty) requireDuty(request.user, config.duty);
   });
 }

@@ -20,6 +20,7 @@ export async function signIn({ db, now }, { username, password, deviceCode }, ad
       await noteFailure(trx, attempt, now());
       return undefined;
     }
+    if (row.revokedAt) fail('wrongPassword', { revoked: true });
     await forgetFailures(trx, attempt);
     if (deviceCode) await admitDevice(trx, deviceCode, now());
     const token = await issueToken(trx, { userId: row.id, deviceCode }, now());

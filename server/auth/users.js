@@ -1,5 +1,6 @@
 import { latinDigits } from '#core/numbers.js';
 import { withoutBlanks } from '#core/records/index.js';
+import { revokeTokens } from './tokens.js';
 
 /** A username as it is stored. Phone keyboards add capitals, spaces and Arabic digits. */
 export const plainUsername = (typed) => latinDigits(typed).normalize('NFKC').trim().toLowerCase();
@@ -49,15 +50,14 @@ export async function putUser(trx, { id, username, name, role, allowedBranchIds,
 
 async function changeAccess(trx, userId, changes) {
   await trx.updateTable('users').set(changes).where('id', '=', userId).execute();
-  await trx.deleteFrom('tokens').where('userId', '=', userId).execute();
+  await revokeTokens(trx, { userId });
 }
 
 /** Signs the user out everywhere, and lets a revoked one back in. */
 export const setPasswordHash = (trx, userId, passwordHash) =>
   changeAccess(trx, userId, { passwordHash, revokedAt: null });
 
-export const revokeUser = (trx, userId, revokedAt) =>
-  changeAccess(trx, userId, { passwordHash: null, revokedAt });
+export const revokeUser = (trx, userId, revokedAt) => changeAccess(trx, userId, { revokedAt });
 
 export const hasUsers = async (db) =>
   Boolean(await db.selectFrom('users').select('id').limit(1).executeTakeFirst());

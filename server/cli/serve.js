@@ -1,17 +1,15 @@
-import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { InvalidArgumentError, Option } from 'commander';
 import { buildServer } from '../app.js';
-import { DEMO_PASSWORD, DEMO_USERS } from '../demo/station.js';
 import { isDemo, openDemo } from '../demo/database.js';
+import { DEMO_PASSWORD, DEMO_USERS } from '../demo/station.js';
 import { addSwitches, MAX_DELAY_MS } from '../demo/switches.js';
+import { closeGently } from '../http/shutdown.js';
 import { WEB_BUILD_DIR } from '../http/webApp.js';
 import { databaseCommand, openStation } from './command.js';
-
-const SHUTDOWN_GRACE_MS = 10_000;
 
 const wholeNumberUpTo = (max) => (text) => {
   if (/^\d+$/.test(text) && Number(text) <= max) return Number(text);
@@ -51,8 +49,8 @@ function announce(url, { host, demo }, webDir) {
   if (['0.0.0.0', '::'].includes(host)) {
     const { protocol, port } = new URL(url);
     for (const { address, family, internal } of Object.values(networkInterfaces()).flat()) {
-      if (family === 'IPv4' && !internal)
-        console.log(`From a phone: ${protocol}//${address}${port && `:${port}`}`);
+      if (family !== 'IPv4' || internal) continue;
+      console.log(`From a phone: ${protocol}//${address}${port && `:${port}`}`);
     }
   }
   if (!webDir) console.log('There is no web build of the app here, so only the API is served.');
@@ -76,15 +74,15 @@ async function serve(options, command) {
     allowedOrigins: options.allowOrigin,
     logger: { level: options.logLevel ?? (options.demo ? 'warn' : 'info') },
   });
-  if (options.demo)
+  if (options.demo) {
     addSwitches(app, { delayMs: options.delay, fail: options.fail, reject: options.reject });
+  }
 
-  const stopAsked = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  const stopAsked = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   announce(await app.listen({ host: options.host, port: options.port }), options, webDir);
 
   await stopAsked;
-  setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
-  await app.close();
+  await closeGently(app);
   await db.destroy();
 }
 

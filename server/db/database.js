@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect, sql } from 'kysely';
@@ -8,14 +8,21 @@ import { migrate } from './migrate.js';
 
 const WAIT_FOR_WRITER_MS = 30_000;
 const CONNECT_TIMEOUT_MS = 30_000;
+// A server whose machine dies inside a commit would otherwise keep all the others waiting.
+const ABANDONED_COMMIT_MS = 60_000;
+const OWNER_ONLY = 0o600;
 
 export const databaseFileIn = (dataDir) => join(dataDir, 'station.sqlite');
 
 /** The station's database, brought up to date: PostgreSQL if given its URL, else a SQLite file. */
 export function openDatabase({ dataDir, databaseUrl }) {
   if (databaseUrl) return openPostgres(databaseUrl);
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return openSqlite(new Sqlite(databaseFileIn(dataDir), { timeout: WAIT_FOR_WRITER_MS }));
+  const file = databaseFileIn(dataDir);
+  const isNew = !existsSync(file);
+  mkdirSync(dataDir, { recursive: true });
+  const connection = new Sqlite(file, { timeout: WAIT_FOR_WRITER_MS });
+  if (isNew) chmodSync(file, OWNER_ONLY);
+  return openSqlite(connection);
 }
 
 export function openSqlite(connection) {
@@ -36,6 +43,7 @@ function openPostgres(connectionString) {
     connectionString,
     types,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: ABANDONED_COMMIT_MS,
   });
   // A lost connection fails its own query and is replaced. Unheard, it would end the process.
   const ignore = () => {};

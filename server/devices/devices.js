@@ -1,5 +1,6 @@
 import { fail } from '#core/errors.js';
 import { timestamp } from '#core/time.js';
+import { revokeTokens } from '../auth/tokens.js';
 
 const findDevice = (db, code) =>
   db.selectFrom('devices').selectAll().where('code', '=', code).executeTakeFirst();
@@ -38,7 +39,7 @@ export async function admitDevice(trx, code, nowMs) {
 export async function revokeDevice(trx, code, revokedAt) {
   if (!(await findDevice(trx, code))) throw new Error(`No phone has the code ${code}.`);
   await trx.updateTable('devices').set({ revokedAt }).where('code', '=', code).execute();
-  await trx.deleteFrom('tokens').where('deviceCode', '=', code).execute();
+  await revokeTokens(trx, { deviceCode: code });
 }
 
 export const listDevices = (db) =>

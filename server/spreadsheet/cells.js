@@ -1,11 +1,12 @@
 import { decimal, LITRE_PLACES, plain, PRICE_PLACES, RATE_PLACES } from '#core/money.js';
 import { latinDigits } from '#core/numbers.js';
 import { readDate } from './dates.js';
-import { readNumber, readPercentage, withoutSign } from './numbers.js';
+import { readNumber, readPercentage, requireUnshortened, withoutSign } from './numbers.js';
 import { refuse } from './problems.js';
-import { isOneOf } from './words.js';
+import { isOneOf, withoutLeadingZeros } from './words.js';
 
-// The kinds of cell. Each has `read(cell, { row, draft, notation })`, and `csv` and `xlsx` to write.
+// The kinds of cell. Each writes with `csv` and `xlsx`, and reads with
+// `read(cell, { stored, row, draft, notation })`. A cell that only respells `stored` leaves it.
 
 const MOST_MONEY_PLACES = 3;
 
@@ -25,10 +26,15 @@ function readText(cell) {
     .trim();
 }
 
-const readCode = (cell) => latinDigits(readText(cell)).trim();
+const readCode = (cell) => requireUnshortened(latinDigits(readText(cell)).trim());
 
 export const text = textual(readText);
-export const code = textual(readCode);
+
+export const code = textual((cell, { stored }) => {
+  const typed = readCode(cell);
+  return stored && typed === withoutLeadingZeros(stored) ? stored : typed;
+});
+
 export const currencyCode = textual((cell) => readCode(cell).toUpperCase());
 
 export const timeZone = textual(
@@ -65,7 +71,15 @@ export const saleType = choice(
   ['network', 'network', 'card', 'شبكة'],
 );
 
-const numeric = (read) => ({ read, isNumber: true, csv: plain, xlsx: Number });
+const numeric = (readValue) => ({
+  isNumber: true,
+  read(cell, context) {
+    const value = readValue(cell, context);
+    return context.stored && decimal(value).eq(context.stored) ? context.stored : value;
+  },
+  csv: plain,
+  xlsx: Number,
+});
 
 const baseCurrencyOf = ({ row, draft }) =>
   draft.get('currencies', draft.get('companies', row.companyId)?.baseCurrencyId);

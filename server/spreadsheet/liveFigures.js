@@ -19,8 +19,8 @@ const repeats = (imported, { amount, date }) =>
 /** The sheet's balance, plus the credit sales that it does not include. */
 function customer({ row, earlier, typed }, { master, balancesAt, laterSales }) {
   const places = moneyPlacesOf(master, row.companyId);
-  const importedBalance = { amount: typed.balance, date: balancesAt };
-  if (!earlier) return { ...row, balance: fixed(row.balance, places), importedBalance };
+  const importedBalance = { amount: fixed(row.balance, places), date: balancesAt };
+  if (!earlier) return { ...row, balance: importedBalance.amount, importedBalance };
 
   const kept = { ...row, balance: earlier.balance, creditSales: earlier.creditSales };
   const plus = (sales) => {

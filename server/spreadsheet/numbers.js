@@ -37,6 +37,14 @@ function unambiguous(text, places, { decimalMark, mayGroupWithDots }) {
   );
 }
 
+/** Excel writes a long number to CSV as it shows it, so a VAT number comes as 3.10122E+14. */
+export function requireUnshortened(text) {
+  if (/^-?\d([.,]\d+)?E[-+]\d+$/i.test(text)) {
+    refuse(`"${text}" may have lost digits. Format the cell as text and type it in full.`);
+  }
+  return text;
+}
+
 export function readNumber(cell, rules, notation) {
   // A formula's result carries binary noise past the digits that Excel shows.
   if (typeof cell === 'number') return parseNumber(plain(cell.toPrecision(EXCEL_DIGITS)), rules);
@@ -45,7 +53,7 @@ export function readNumber(cell, rules, notation) {
   const text = latinDigits(String(cell))
     .trim()
     .replace(NEGATIVE_IN_ACCOUNTS, (_, bracketed, trailed) => `-${(bracketed ?? trailed).trim()}`);
-  return parseNumber(unambiguous(text, rules.places, notation), rules);
+  return parseNumber(unambiguous(requireUnshortened(text), rules.places, notation), rules);
 }
 
 const signsOf = memoize((currency) => {

@@ -2,7 +2,6 @@ import cloneDeep from 'lodash/cloneDeep.js';
 import get from 'lodash/get.js';
 import set from 'lodash/set.js';
 import { fail } from '#core/errors.js';
-import { decimal } from '#core/money.js';
 import { isBlank } from '#core/numbers.js';
 import { MASTER_SCHEMAS } from '#core/records/master.js';
 import { ID } from './layout.js';
@@ -15,7 +14,7 @@ export function identifyLines({ layout, columns, lines }, { draft, report }, pla
   for (const line of lines) {
     report.attempt(`${line.place}, ${header}`, () => {
       if (isBlank(line.cells[index])) fail('required');
-      const id = draft.claimId(layout.table, ID.kind.read(line.cells[index]));
+      const id = draft.claimId(layout.table, ID.kind.read(line.cells[index], {}));
       const key = `${layout.table}:${id}`;
       if (placesById.has(key)) refuse(`"${id}" is also the id of ${placesById.get(key)}.`);
       placesById.set(key, line.place);
@@ -25,15 +24,14 @@ export function identifyLines({ layout, columns, lines }, { draft, report }, pla
   return identified;
 }
 
-const isSameNumber = (a, b) => a !== undefined && b !== undefined && decimal(a).eq(b);
+const isColumnOf = (issue) => (column) => column.field === issue.path.join('.');
 
-function reportIssue({ path, message }, row, { layout, columns }, attempt) {
-  const isAtFault = ({ field }) => field === path.join('.');
-  const present = columns.find(isAtFault);
-  attempt(present ?? layout.columns.find(isAtFault), () => {
+function reportIssue(issue, row, { layout, columns }, attempt) {
+  const present = columns.find(isColumnOf(issue));
+  attempt(present ?? layout.columns.find(isColumnOf(issue)), () => {
     if (!present) refuse(`"${row.id}" is a new id, and a new row needs this column.`);
-    if (get(row, path) === undefined) fail('required');
-    refuse(`This is not valid: ${message}.`);
+    if (get(row, issue.path) === undefined) fail('required');
+    refuse(`This is not valid: ${issue.message}.`);
   });
 }
 
@@ -54,17 +52,18 @@ export function readLine({ id, cells, place }, sheet, { draft, report }) {
   const row = cloneDeep(draft.get(layout.table, id) ?? { id });
   const typed = {};
   const readCell = ({ field, kind, index }) => {
-    typed[field] = isBlank(cells[index])
-      ? undefined
-      : kind.read(cells[index], { row, draft, notation });
-    if (!kind.isNumber || !isSameNumber(typed[field], row[field])) set(row, field, typed[field]);
+    const context = { stored: get(row, field), row, draft, notation };
+    typed[field] = isBlank(cells[index]) ? undefined : kind.read(cells[index], context);
+    set(row, field, typed[field]);
   };
   const unread = columns.filter(
     (column) => column.field !== ID.field && !attempt(column, () => readCell(column)),
   );
-  if (unread.length > 0) return undefined;
 
   const { data, error } = MASTER_SCHEMAS[layout.table].safeParse(row);
-  for (const issue of error?.issues ?? []) reportIssue(issue, row, sheet, attempt);
-  return data && { row: { ...row, ...data, removed: row.removed || undefined }, typed };
+  for (const issue of error?.issues ?? []) {
+    if (!unread.some(isColumnOf(issue))) reportIssue(issue, row, sheet, attempt);
+  }
+  if (error || unread.length > 0) return undefined;
+  return { row: { ...row, ...data, removed: row.removed || undefined }, typed };
 }

@@ -11,5 +11,7 @@ export const gistOf = (text) =>
 
 export const isOneOf = (text, words) => words.map(gistOf).includes(gistOf(text));
 
-/** Ids match in any letter case, and also after Excel has turned 007 into 7. */
-export const idKeyOf = (id) => id.toLowerCase().replace(/^0+(?=\d+$)/, '');
+/** What Excel makes of a code in a CSV file: 007 becomes 7. */
+export const withoutLeadingZeros = (code) => code.replace(/^0+(?=\d+$)/, '');
+
+export const idKeyOf = (id) => withoutLeadingZeros(id.toLowerCase());

@@ -33,7 +33,7 @@ export async function seedStation(
   });
 }
 
-function clientsOf(app) {
+export function clientsOf(app) {
   /** A request without a socket, in the shape that `createApi` takes. */
   async function request({ method = 'GET', path, query, headers, body }) {
     const payload = body instanceof Uint8Array ? Buffer.from(body) : body;

@@ -28,6 +28,7 @@ export async function up(db) {
     .addColumn('userId', 'text', required)
     .addColumn('deviceCode', 'text')
     .addColumn('issuedAt', 'text', required)
+    .addColumn('revoked', 'integer', (column) => column.notNull().defaultTo(0))
     .execute();
   await db.schema
     .createTable('failedSignIns')
