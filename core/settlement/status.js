@@ -8,7 +8,7 @@ import { settlementOf } from './record.js';
 
 function kindOfChange(entity, record, wasCounted) {
   if (entity === 'readings') return 'reading';
-  if (entity === 'movements') return 'movement';
+  if (entity === 'movements') return hasMoved(record) ? 'movement' : 'voidedMovement';
   if (wasCounted) return 'changedInvoice';
   return record.reversesId ? 'reversal' : 'lateInvoice';
 }

@@ -35,7 +35,7 @@ for (const [event, kinds, happen] of [
   ['a reversal', ['reversal'], () => reverseInvoice(phone, shift.id, ids)],
   ['a voided invoice', ['changedInvoice'], () => voidInvoice(phone, shift.id, ids)],
   ['a late safe drop', ['movement'], () => move(phone, shift, 'drop', '50')],
-  ['a voided float', ['movement'], () => voidMovement(phone, shift.id, ids)],
+  ['a voided float', ['voidedMovement'], () => voidMovement(phone, shift.id, ids)],
   [
     'a corrected closing',
     ['reading'],

@@ -68,7 +68,7 @@ export function useCount(sheet, { base, member, awaited = [] }) {
     });
 
   async function post() {
-    const isEarly = awaited.length > 0 && shown.isCounted && shown.isFinal;
+    const isEarly = !settlement && awaited.length > 0 && shown.isCounted && shown.isFinal;
     if (!isEarly || (await ask('settlement.postEarly'))) await run();
   }
 

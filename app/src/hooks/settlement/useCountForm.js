@@ -1,6 +1,7 @@
 import { keepCount, keptCount } from '@fuel-station/core/phone/settle.js';
 import { isFormFor } from '@fuel-station/core/settlement/count.js';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { usePhone } from '..';
 
 /**
@@ -9,8 +10,15 @@ import { usePhone } from '..';
  */
 export function useCountForm(sheet, { employeeId, settlement }) {
   const phone = usePhone();
+  const navigation = useNavigation();
   const [typed, setTyped] = useState(() => keptCount(phone.store, sheet, employeeId));
   const [writeError, setWriteError] = useState();
+
+  // The same count may have gone on in a screen that was opened on top of this one.
+  useEffect(() => {
+    const catchUp = () => setTyped(keptCount(phone.store, sheet, employeeId));
+    return writeError ? undefined : navigation.addListener('focus', catchUp);
+  }, [navigation, phone, sheet, employeeId, writeError]);
 
   function setForm(form) {
     setTyped(form);

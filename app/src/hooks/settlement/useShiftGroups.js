@@ -1,36 +1,34 @@
 import { mayEnterBranch } from '@fuel-station/core/roles.js';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+import { useState } from 'react';
 import { useLocale, useMaster, useStored, useUser, useWorkplace } from '..';
 
-/**
- * The company's shifts on this phone, by branch and then by point, newest first.
- * The user's own branch leads, and so do the points with a shift that waits to be settled.
- */
+const isAllSettled = (point) => !point.shifts.some(({ state }) => state === 'closing');
+
+/** One branch's shifts on this phone, by point and newest first. Points with one to settle lead. */
 export function useShiftGroups() {
   const master = useMaster();
   const user = useUser();
-  const { name } = useLocale();
-  const { companyId, branchId, fiscalYearId } = useWorkplace();
-  const shifts = useStored((store) => store.shifts()).filter(
-    (shift) =>
-      mayEnterBranch(user, shift.branchId) &&
-      master.get('branches', shift.branchId)?.companyId === companyId &&
-      (shift.fiscalYearId === fiscalYearId || shift.state !== 'closed'),
-  );
+  const { name, options } = useLocale();
+  const { companyId, fiscalYearId, ...workplace } = useWorkplace();
+  const [branchId, setBranchId] = useState(workplace.branchId);
+  const branches = master
+    .list('branches', { companyId })
+    .filter(({ id }) => mayEnterBranch(user, id));
 
-  function groupsOf(some, field, table, leads) {
-    const groups = Object.entries(groupBy(some, field)).map(([id, own]) => ({
-      id,
-      name: name(master.get(table, id)),
-      shifts: own,
-    }));
-    return sortBy(groups, [(group) => !leads(group), 'name']);
-  }
-
-  const isWaiting = (point) => point.shifts.some(({ state }) => state === 'closing');
-  return groupsOf(shifts, 'branchId', 'branches', ({ id }) => id === branchId).map((branch) => ({
-    ...branch,
-    points: groupsOf(branch.shifts, 'pointId', 'points', isWaiting),
+  const listed = useStored((store) => store.shifts())
+    .filter((shift) => shift.branchId === branchId)
+    .filter((shift) => shift.fiscalYearId === fiscalYearId || shift.state !== 'closed');
+  const points = Object.entries(groupBy(listed, 'pointId')).map(([id, shifts]) => ({
+    id,
+    name: name(master.get('points', id)),
+    shifts,
   }));
+  return {
+    branches: options(branches),
+    branchId,
+    setBranchId,
+    points: sortBy(points, [isAllSettled, 'name']),
+  };
 }

@@ -31,8 +31,8 @@ export function EmployeeSettlement({ header, sheet, next, onChoose, children, ..
       {count.isPosted && <PostedCard sheet={sheet} count={count} next={next} onChoose={onChoose} />}
       <MetersCard count={count} />
       <SaleTypes count={count} />
-      <CashCards count={count} />
       {count.isEditing && <SlipsCard count={count} />}
+      <CashCards count={count} />
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export function MetersCard({ count }) {
   const lines = inMeterOrder(count.figures.lines, useMaster());
   const [held, borrowed] = partition(lines, (line) => readingsOf(line).length > 0);
   const [idle, used] = partition(held, isIdle);
-  const sellable = count.gaps.filter(hasUninvoicedLitres);
+  const sellable = lines.filter((line) => hasUninvoicedLitres(line) && !line.gapOutcome);
   const footnote = (key, some) =>
     some.length > 0 && (
       <Text variant="caption">
@@ -41,7 +41,7 @@ export function MetersCard({ count }) {
   if (lines.length === 0) return null;
   return (
     <Card title={t('shift.meters')}>
-      {count.isEditing && sellable.length > 0 && (
+      {count.isEditing && count.gaps.some(hasUninvoicedLitres) && (
         <MeterSalesOffer lines={sellable} onAccept={count.sellGaps} />
       )}
       {used.map((line) => (

@@ -13,6 +13,8 @@ export function PostedCard({ sheet, count, next, onChoose }) {
   const words = useSettlementWords();
   const { saveSlipPdf } = usePrinting();
   const syncState = useStored((store) => syncStateOf(store, 'settlements', settlement));
+  // One that needs revision has that as its main action, in the bar.
+  const mayGoOn = maySettle && state === 'posted';
   return (
     <Card title={t('settlement.states.posted')} aside={<SyncPill state={syncState} />}>
       <Text variant="title" tone={toneOf(netDifference)}>
@@ -27,7 +29,7 @@ export function PostedCard({ sheet, count, next, onChoose }) {
           label={t('print.savePdf')}
           onPress={() => saveSlipPdf(sheet, settlement)}
         />
-        {maySettle && state === 'posted' && (
+        {mayGoOn && (
           <Button
             kind="secondary"
             small
@@ -37,7 +39,7 @@ export function PostedCard({ sheet, count, next, onChoose }) {
           />
         )}
       </Inline>
-      {maySettle && next && (
+      {mayGoOn && next && (
         <Button
           small
           label={t('settlement.next', { name: names.employee(next.employeeId) })}

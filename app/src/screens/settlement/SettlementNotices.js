@@ -14,7 +14,7 @@ function ChangesNotice({ changes, isRevising }) {
 
   function subjectOf({ kind, record }) {
     if (kind === 'reading') return names.meter(record.meterId);
-    if (kind !== 'movement') return `${code(record.number)} · ${moneyIn(record.total)}`;
+    if (record.number) return `${code(record.number)} · ${moneyIn(record.total)}`;
     const amount = moneyIn(record.amount, master.get('currencies', record.currencyId));
     return `${t(`shift.movements.${record.kind}`)} · ${amount}`;
   }
@@ -45,7 +45,7 @@ function AwaitedNotice({ awaited, maySync }) {
       message={lines.join('\n')}
       actionLabel={t('settlement.awaited.sync')}
       busy={running}
-      onAction={maySync && online ? syncNow : undefined}
+      onAction={maySync && online && syncNow}
     />
   );
 }
@@ -57,8 +57,6 @@ export function SettlementNotices({ count, awaited }) {
   const item = useStored(
     (store) => settlement && store.queueItem(queueIdOf('settlements', settlement.id)),
   );
-  const linkTo = (screen) =>
-    maySettle ? () => navigation.navigate(screen, { shiftId }) : undefined;
   return (
     <>
       <ClosedYearNotice />
@@ -69,7 +67,7 @@ export function SettlementNotices({ count, awaited }) {
           title={t('common.syncStates.syncError')}
           message={reason(item.lastError)}
           actionLabel={t('settlement.openSync')}
-          onAction={linkTo('Sync')}
+          onAction={maySettle && (() => navigation.navigate('Sync'))}
         />
       )}
       {changes.length > 0 && <ChangesNotice changes={changes} isRevising={count.isRevising} />}
@@ -77,7 +75,7 @@ export function SettlementNotices({ count, awaited }) {
         <Notice
           message={t('errors.metersRunning')}
           actionLabel={t('shift.closingReadings')}
-          onAction={linkTo('CloseShift')}
+          onAction={maySettle && (() => navigation.replace('CloseShift', { shiftId }))}
         />
       )}
       {awaited.length > 0 && <AwaitedNotice awaited={awaited} maySync={maySettle} />}

@@ -1,15 +1,15 @@
 import { awaitedPhones, isOutstanding } from '@fuel-station/core/settlement/status.js';
 import { useMemo, useState } from 'react';
 import { EmptyState, IconButton, Screen } from '../../components';
-import { useLocale, useMaster, useStored } from '../../hooks';
+import { useLocale, useStored } from '../../hooks';
 import { useOverview } from '../../hooks/settlement/useOverview';
+import { useShiftNames } from '../../hooks/shift/useShiftNames';
 import { EmployeeSettlement } from './EmployeeSettlement';
 import { TeamCard } from './TeamCard';
 
 export function SettlementScreen({ title, sheet, shiftId, employeeId, navigation }) {
-  const { shift } = sheet;
-  const { t, name } = useLocale();
-  const master = useMaster();
+  const { t } = useLocale();
+  const names = useShiftNames();
   const overview = useOverview(sheet);
   const { team, base } = overview;
   const deviceCode = useStored((store) => store.value('device').code);
@@ -22,9 +22,7 @@ export function SettlementScreen({ title, sheet, shiftId, employeeId, navigation
 
   const header = {
     title,
-    subtitle: [master.get('branches', shift.branchId), master.get('points', shift.pointId)]
-      .map(name)
-      .join(' · '),
+    subtitle: names.employee(member?.employeeId),
     actions: (
       <IconButton
         icon="speedometer-outline"
@@ -51,7 +49,7 @@ export function SettlementScreen({ title, sheet, shiftId, employeeId, navigation
   }
   return (
     <EmployeeSettlement
-      key={member.employeeId}
+      key={`${shiftId} ${member.employeeId}`}
       {...{ header, sheet, base, member, awaited, next }}
       onChoose={choose}
     >

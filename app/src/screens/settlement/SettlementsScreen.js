@@ -1,7 +1,16 @@
 import { DAY_MS, timestamp } from '@fuel-station/core/time.js';
-import { Fragment, useState } from 'react';
-import { Button, ClosedYearNotice, EmptyState, Screen, Stack, Text } from '../../components';
-import { useLocale, usePhone, useSync, useWorkplace } from '../../hooks';
+import { useState } from 'react';
+import {
+  Button,
+  Chips,
+  ClosedYearNotice,
+  EmptyState,
+  Grid,
+  Screen,
+  Stack,
+  Text,
+} from '../../components';
+import { useLocale, usePhone, useSync } from '../../hooks';
 import { useShiftGroups } from '../../hooks/settlement/useShiftGroups';
 import { ShiftCard } from './ShiftCard';
 
@@ -18,7 +27,7 @@ function PointShifts({ point }) {
   const earlier = t('settlement.list.earlier');
   return (
     <Stack role="group" aria-label={point.name} gap="sm">
-      <Text variant="label" tone="neutral" role="heading" aria-level={3}>
+      <Text variant="section" role="heading" aria-level={2}>
         {point.name}
       </Text>
       {point.shifts.map((shift, index) => {
@@ -40,14 +49,27 @@ function PointShifts({ point }) {
 }
 
 export function SettlementsScreen({ navigation }) {
-  const { t, name } = useLocale();
-  const { company } = useWorkplace();
+  const { t } = useLocale();
   const { syncNow } = useSync();
-  const branches = useShiftGroups();
+  const { branches, branchId, setBranchId, points } = useShiftGroups();
   return (
-    <Screen title={t('settlement.list.title')} subtitle={name(company)} onRefresh={syncNow}>
+    <Screen
+      title={t('settlement.list.title')}
+      subtitle={branches.length === 1 && branches[0].label}
+      top={
+        branches.length > 1 && (
+          <Chips
+            label={t('common.branch')}
+            options={branches}
+            value={branchId}
+            onChange={setBranchId}
+          />
+        )
+      }
+      onRefresh={syncNow}
+    >
       <ClosedYearNotice />
-      {branches.length === 0 && (
+      {points.length === 0 && (
         <EmptyState
           icon="wallet-outline"
           title={t('settlement.list.empty')}
@@ -56,16 +78,11 @@ export function SettlementsScreen({ navigation }) {
           onAction={() => navigation.navigate('Shifts')}
         />
       )}
-      {branches.map((branch) => (
-        <Fragment key={branch.id}>
-          <Text variant="section" role="heading" aria-level={2}>
-            {branch.name}
-          </Text>
-          {branch.points.map((point) => (
-            <PointShifts key={point.id} point={point} />
-          ))}
-        </Fragment>
-      ))}
+      <Grid columns={1}>
+        {points.map((point) => (
+          <PointShifts key={point.id} point={point} />
+        ))}
+      </Grid>
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import { stateOnPhone } from '@fuel-station/core/phone/settle.js';
 import { Card, Chips, Row } from '../../components';
-import { useLocale, useStored } from '../../hooks';
+import { useLocale, useMaster, useStored } from '../../hooks';
 import { useSettlementWords } from '../../hooks/settlement/useSettlementWords';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
 import { STATE_LOOKS } from './looks';
 
 export function TeamCard({ sheet, overview: { team, total }, chosenId, onChoose }) {
-  const { t, moneyIn } = useLocale();
+  const { t, name, moneyIn } = useLocale();
+  const branch = useMaster().get('branches', sheet.shift.branchId);
   const names = useShiftNames();
   const words = useSettlementWords();
   const states = useStored((store) =>
@@ -18,7 +19,7 @@ export function TeamCard({ sheet, overview: { team, total }, chosenId, onChoose 
     icon: STATE_LOOKS[states[index]].icon,
   }));
   return (
-    <Card label={t('common.shift')}>
+    <Card title={`${name(branch)} · ${names.point(sheet.shift.pointId)}`}>
       <Row
         label={t('settlement.shiftTotal')}
         note={words.hours(sheet.shift)}
