@@ -72,9 +72,13 @@ export function createApi(request) {
       const call = { method: 'PUT', path: `/${entity}/${record.id}`, body: record };
       return verdictOn(record, await send(caller, call));
     },
-    batch(caller, { bytes, digest }) {
+    batch(caller, { bytes, digest }, since) {
       const call = post('/sync/batch', bytes, { 'content-type': 'application/octet-stream' });
-      return ask(caller, call, (reply) => reply.digest === digest);
+      return ask(
+        caller,
+        { ...call, query: since && { since } },
+        (reply) => reply.digest === digest,
+      );
     },
   };
 }

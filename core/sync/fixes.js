@@ -4,6 +4,7 @@ import { may, mayEnterBranch } from '../roles.js';
 import { firstOpenDate } from '../shifts/calendar.js';
 import { keepMine, keepTheirs } from './conflicts.js';
 import { joinShifts } from './join/join.js';
+import { discard, trimReading } from './overlaps.js';
 import { needsFix, pendingAgain } from './queue.js';
 
 const refusedFor = (item, ...codes) => needsFix(item) && codes.includes(item.lastError.code);
@@ -22,11 +23,6 @@ function postInOpenYear(phone, { tx, shift, master }, item) {
   }
 }
 
-function discard({ store }, { tx }, { id, entity, entityId }) {
-  tx.remove(entity, store.get(entity, entityId));
-  tx.dequeue(id);
-}
-
 const FIXES = {
   joinShift: {
     fits: (item, store) =>
@@ -40,13 +36,14 @@ const FIXES = {
     fits: (item) => refusedFor(item, 'fiscalYearClosed') && !item.unproven,
     apply: postInOpenYear,
   },
+  trimReading: {
+    fits: (item) => refusedFor(item, 'readingsOverlap'),
+    apply: trimReading,
+  },
   keepMine: {
-    // An invoice on the server never changes, and no record goes to another shift.
-    fits: ({ status, entity, theirs, shiftId }) =>
-      status === 'conflict' &&
-      entity !== 'invoices' &&
-      theirs &&
-      (theirs.shiftId ?? theirs.id) === shiftId,
+    // An invoice on the server never changes.
+    fits: (item) =>
+      refusedFor(item, 'editedElsewhere') && item.theirs && item.entity !== 'invoices',
     apply: keepMine,
   },
   keepTheirs: {

@@ -10,7 +10,7 @@ import { isSold } from '../records/sheet.js';
 import { dutyToWrite, requireDuty } from '../roles.js';
 import { decodeBatch, encodeBatch } from './batch.js';
 import { entriesOf } from './entries.js';
-import { reviewEntries } from './handOverReview.js';
+import { isTaken, reviewEntries } from './handOverReview.js';
 import { replaceCopy } from './merge.js';
 import { queueIdOf, relayedItemFor, withStatus } from './queue.js';
 
@@ -47,8 +47,6 @@ function readFile(bytes) {
     uniqBy(ordered, ({ record }) => record.id).length === ordered.length;
   return isOneShift ? ordered : fail('notOneShift');
 }
-
-const isTaken = ({ change }) => change === 'added' || change === 'updated';
 
 // A file proves no role, so this phone uploads only what any cashier might have written.
 const isUnproven = ({ entity, record }) => dutyToWrite(entity, record) !== 'sell';

@@ -1,8 +1,11 @@
+import partition from 'lodash/partition.js';
+import unionBy from 'lodash/unionBy.js';
 import { checkField, fail } from '../errors.js';
 import { masterOf } from '../phone/phone.js';
 import { reconcile, sameContent } from '../records/revisions.js';
-import { emptySheet } from '../records/sheet.js';
+import { emptySheet, SHEET_TABLES } from '../records/sheet.js';
 import { checkInvoice } from '../sales/checks.js';
+import { checkSettlement, missingRecords } from '../settlement/checks.js';
 import { checkMovement, checkReading, checkShift } from '../shifts/checks.js';
 import { wasMoved } from './merge.js';
 import { needsFix, queueIdOf } from './queue.js';
@@ -17,16 +20,18 @@ function checkSale(invoice, { master, shift, invoices, numbers }) {
   return checked;
 }
 
+function checkCount(settlement, context) {
+  const [missing] = missingRecords(settlement, context.sheet);
+  return missing ? fail('awaitingRecord', missing) : checkSettlement(settlement, context);
+}
+
 const CHECKS = {
   shifts: checkShift,
   readings: checkReading,
   invoices: checkSale,
   movements: checkMovement,
   signOffs: (signOff) => signOff,
-  settlements: (settlement) =>
-    settlement.counted
-      ? settlement
-      : fail('invalidRecord', { field: 'counted', detail: 'missing' }),
+  settlements: checkCount,
 };
 
 function meetCopy(store, entity, mine, incoming) {
@@ -63,6 +68,23 @@ function review(store, { entity, record: incoming }, context) {
     : { entity, record: incoming, change: 'invalid', ...problems };
 }
 
+export const isTaken = ({ change }) => change === 'added' || change === 'updated';
+
+function withTaken(sheet, reviewed) {
+  const tables = SHEET_TABLES.map((table) => {
+    const taken = reviewed.filter((entry) => entry.entity === table && isTaken(entry));
+    return [
+      table,
+      unionBy(
+        taken.map(({ record }) => record),
+        sheet[table],
+        'id',
+      ),
+    ];
+  });
+  return { ...sheet, ...Object.fromEntries(tables) };
+}
+
 /**
  * Checks a file's entries as the server would, and gives each its `change`: `added`, `updated`,
  * `known`, `differing` (this phone's copy stays) or `invalid` (left out, for its `problem`).
@@ -77,5 +99,11 @@ export async function reviewEntries(store, entries) {
   const invoices = new Map(sheet.invoices.map((invoice) => [invoice.id, invoice]));
   const numbers = new Set(sheet.invoices.map(({ number }) => number));
   const context = { master, shift, invoices, numbers };
-  return { shift, entries: entries.map((entry) => review(store, entry, context)) };
+  const [settlements, others] = partition(entries, { entity: 'settlements' });
+  const reviewed = others.map((entry) => review(store, entry, context));
+  const counted = { master, sheet: withTaken(sheet, reviewed) };
+  return {
+    shift,
+    entries: [...reviewed, ...settlements.map((entry) => review(store, entry, counted))],
+  };
 }

@@ -37,25 +37,31 @@ export function isMasterDue({ store, now }, user) {
   return !(cursorsIn(store)?.[scopeOf(user)] && age < REFRESH_EVERY_MS);
 }
 
-/** Fetches what has changed in the master data since this phone last asked for these branches. */
-export async function refreshMaster({ store, api, now }, { user, token }) {
+/** A question for the master data's changes `since` a cursor, and the way to `take` its reply. */
+export function askMaster({ store, now }, user) {
   const scope = scopeOf(user);
   const before = cursorsIn(store);
-  const reply = await api.master({ token }, before?.[scope]);
 
-  const wasOvertaken = await store.commit((tx) => {
-    if (cursorsIn(store) !== before) return true;
-    const held = store.value('master') ?? {};
-    const tables = MASTER_TABLES.map((name) => [name, mergeTable(name, held[name], reply, user)]);
-    if (tables.some(([name, rows]) => rows !== held[name])) {
-      tx.set('master', Object.fromEntries(tables));
-    }
-    tx.set('syncMasterCursors', { ...before, [scope]: reply.cursor });
-    tx.set('masterRefreshedAt', timestamp(now()));
-    return false;
-  });
-  // Of two replies that crossed, there is no telling which is newer.
-  if (wasOvertaken) await refreshMaster({ store, api, now }, { user, token });
+  const take = (reply) =>
+    store.commit((tx) => {
+      // Of two replies that crossed, there is no telling which is newer.
+      if (cursorsIn(store) !== before) return false;
+      const held = store.value('master') ?? {};
+      const tables = MASTER_TABLES.map((name) => [name, mergeTable(name, held[name], reply, user)]);
+      if (tables.some(([name, rows]) => rows !== held[name])) {
+        tx.set('master', Object.fromEntries(tables));
+      }
+      tx.set('syncMasterCursors', { ...before, [scope]: reply.cursor });
+      tx.set('masterRefreshedAt', timestamp(now()));
+      return true;
+    });
+  return { since: before?.[scope], take };
+}
+
+export async function refreshMaster(link, { user, token }) {
+  const { since, take } = askMaster(link, user);
+  const isTaken = await take(await link.api.master({ token }, since));
+  if (!isTaken) await refreshMaster(link, { user, token });
 }
 
 const isOnCredit = ({ entity, record }) =>

@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { ownSignOff } from '../phone/signOff.js';
 import { ENTITIES } from '../records/index.js';
+import { asOfRevision } from '../records/revisions.js';
 import { isOpen } from '../records/sheet.js';
 import { dutyToWrite, may, mayEnterBranch, mayWrite } from '../roles.js';
 import { isBackingOff } from './backoff.js';
@@ -10,7 +11,8 @@ import { isSendable, queueIdOf } from './queue.js';
 // What other phones need in order to join a shift, and to know that this one is selling in it.
 const GOES_EARLY = ['shifts', 'readings', 'signOffs'];
 
-function isReleased(store, item) {
+/** Whether an item goes now even in end-of-shift mode. */
+export function isReleased(store, item) {
   if (item.released || GOES_EARLY.includes(item.entity)) return true;
   const sheet = store.sheet(item.shiftId);
   return !isOpen(sheet.shift) || ownSignOff(store, sheet)?.state === 'signedOff';
@@ -32,12 +34,31 @@ export const dueItems = (store, { now, all, atOnce, ...news }) =>
     .filter((item) => atOnce || !isBackingOff(item, now) || causeHasPassed(item, news))
     .filter((item) => all || isReleased(store, item));
 
+/**
+ * Whether a shift must wait for the server to take the one before it. Were that one opened twice,
+ * this one would start on litres that are in dispute.
+ */
+export function followsDoubt(store, shiftId) {
+  const itemOf = (id) => store.queueItem(queueIdOf('shifts', id));
+  const earlier = itemOf(shiftId) && itemOf(store.get('shifts', shiftId).previousShiftId);
+  if (!earlier) return false;
+  const isUntried = earlier.status === 'pending' || (earlier.unproven && earlier.attempts === 0);
+  return isUntried || ['pointOpenedTwice', 'earlierShiftOpen'].includes(earlier.lastError.code);
+}
+
+/** A shift as it was when it opened. */
+export function openingOf(shift) {
+  const { closedAt, edits, ...opened } = asOfRevision(shift, 1) ?? shift;
+  return { ...opened, state: 'open' };
+}
+
 /** The session that sends an item: its author's, or else a supervisor's of its branch. */
 export function senderOf(store, item, sessions) {
-  const { branchId } = store.sheet(item.shiftId).shift;
-  const record = store.get(item.entity, item.entityId);
+  const shift = store.get('shifts', item.shiftId);
+  const record = item.unproven ? openingOf(shift) : store.get(item.entity, item.entityId);
+  if (item.unproven && dutyToWrite('shifts', record) !== 'sell') return undefined;
   const able = sessions.filter(
-    ({ user }) => mayEnterBranch(user, branchId) && mayWrite(user, item.entity, record),
+    ({ user }) => mayEnterBranch(user, shift.branchId) && mayWrite(user, item.entity, record),
   );
   return (
     able.find(({ user }) => user.id === item.authorId) ??
@@ -60,20 +81,13 @@ export function inShiftOrder(shifts) {
   return ordered;
 }
 
-export const openingOf = ({ closedAt, ...shift }) => ({ ...shift, state: 'open' });
-
-function inStages(store, shift, sends) {
+function inStages(shift, sends) {
   const stageOf = ({ item }) => ENTITIES.indexOf(item.entity);
-  const ordered = sortBy(sends, [stageOf, ({ session }) => session.user.id]);
-  const [first, ...rest] = ordered;
-  const item = store.queueItem(queueIdOf('shifts', shift.id));
-  const opening = { item, session: first.session, asOpening: true };
-  // Of a shift that came closed in a file, a cashier might still have written the opening.
-  if (item?.unproven && dutyToWrite('shifts', openingOf(shift)) === 'sell') {
-    return [opening, ...ordered];
-  }
-  const closesLast = first.item === item && !isOpen(shift) && rest.length > 0;
-  return closesLast ? [opening, ...rest, first] : ordered;
+  const [first, ...rest] = sortBy(sends, [stageOf, ({ session }) => session.user.id]);
+  const opening = { ...first, asOpening: true };
+  if (first.item.unproven) return [opening, ...rest];
+  const closesLast = first.item.entity === 'shifts' && !isOpen(shift) && rest.length > 0;
+  return closesLast ? [opening, ...rest, first] : [first, ...rest];
 }
 
 /**
@@ -83,5 +97,5 @@ function inStages(store, shift, sends) {
 export function inSendingOrder(store, sends) {
   const byShift = groupBy(sends, ({ item }) => item.shiftId);
   const shifts = Object.keys(byShift).map((shiftId) => store.sheet(shiftId).shift);
-  return inShiftOrder(shifts).flatMap((shift) => inStages(store, shift, byShift[shift.id]));
+  return inShiftOrder(shifts).flatMap((shift) => inStages(shift, byShift[shift.id]));
 }

@@ -51,7 +51,10 @@ async function compareShifts(link, session, caller, place) {
   const asked = place.toCompare.slice(0, MAX_COMPARED_SHIFTS);
   const fingerprints = [];
   for (const id of asked) {
-    const sheet = await store.readSheet(id);
+    // Only the server's own copies settle queue items, so those are fetched even if equal.
+    const sheet = store.queue().some(({ shiftId }) => shiftId === id)
+      ? undefined
+      : await store.readSheet(id);
     fingerprints.push({ id, fingerprint: sheet && fingerprintOf(sheet) });
   }
   const { cursor, sheets, missing, postponed } = await api.sheets(caller, fingerprints);

@@ -4,13 +4,14 @@ import { isAccepted } from './api.js';
 import { backedOff } from './backoff.js';
 import { encodeBatch } from './batch.js';
 import { entryFor } from './entries.js';
-import { coverCredit } from './masterData.js';
+import { askMaster, coverCredit } from './masterData.js';
 import { replaceCopy } from './merge.js';
 import { openingOf } from './outbox.js';
 import { needsFix } from './queue.js';
 
 const STATUS_BY_OUTCOME = { wait: 'waiting', refused: 'refused', conflict: 'conflict' };
 const STORED = { outcome: 'stored' };
+const ONLY_OPENED = { outcome: 'wait', code: 'awaitingOwnPhone' };
 
 /** Reads the records in the write that marks them as sent, so that none is voided in between. */
 const handOut = (store, sends) =>
@@ -25,13 +26,13 @@ const handOut = (store, sends) =>
     }),
   );
 
-async function deliver(api, caller, entries) {
+async function deliver(api, caller, entries, since) {
   if (entries.length === 1) {
     const result = await api.put(caller, entries[0]);
     return { cursor: result.cursor, results: [result] };
   }
-  const { cursor, exceptions } = await api.batch(caller, encodeBatch(entries));
-  return { cursor, results: entries.map((_, index) => exceptions[index] ?? STORED) };
+  const { cursor, master, exceptions } = await api.batch(caller, encodeBatch(entries), since);
+  return { cursor, master, results: entries.map((_, index) => exceptions[index] ?? STORED) };
 }
 
 function declined(item, result, now) {
@@ -43,14 +44,13 @@ function declined(item, result, now) {
 
 function settle({ store, now }, tx, { id, record, asOpening }, result) {
   const item = store.queueItem(id);
-  // An opening settles nothing, unless it is all of the shift that this phone can send.
-  if (!item || (asOpening && !(item.unproven && result.outcome === 'refused'))) return;
+  if (!item || (asOpening && !item.unproven)) return;
   const current = store.get(item.entity, item.entityId);
   const wasEdited =
     current !== record && !isEqual(entryFor(item.entity, current), entryFor(item.entity, record));
   if (wasEdited) return;
-  if (!isAccepted(result)) {
-    tx.enqueue(declined(item, result, now()));
+  if (asOpening || !isAccepted(result)) {
+    tx.enqueue(declined(item, isAccepted(result) ? ONLY_OPENED : result, now()));
     return;
   }
   if (result.record) replaceCopy(tx, item.entity, current, result.record);
@@ -64,9 +64,11 @@ export async function pushOnce(link, session, sends) {
   if (parcels.length === 0) return [];
   const entries = parcels.map(({ entry }) => entry);
   const caller = { token: session.token, seen: store.value('syncSeen') };
-  const { cursor, results } = await deliver(api, caller, entries);
+  const { since, take } = askMaster(link, session.user);
+  const { cursor, master, results } = await deliver(api, caller, entries, since);
   const accepted = entries.filter((_, i) => isAccepted(results[i]) && !parcels[i].asOpening);
-  await coverCredit(link, session, accepted);
+  const hasBalances = master && (await take(master));
+  if (!hasBalances) await coverCredit(link, session, accepted);
 
   await store.commit((tx) => {
     parcels.forEach((parcel, index) => settle(link, tx, parcel, results[index]));

@@ -33,7 +33,8 @@ export function isOnlyHere(store, entity, record) {
 /** Whether an item stays where it is until a person picks a fix. */
 export const needsFix = ({ status }) => status === 'refused' || status === 'conflict';
 
-export const isSendable = (item) => !needsFix(item) && !item.unproven;
+/** Of all that is unproven, only a shift's opening is sent: a cashier might have written that. */
+export const isSendable = (item) => !needsFix(item) && (!item.unproven || item.entity === 'shifts');
 
 export const withStatus = (item, status, code, params = {}) => ({
   ...item,
@@ -48,9 +49,10 @@ export function relayedItemFor(entity, record, user) {
 }
 
 /** An item that starts afresh. One that is unproven still waits for its own phone. */
-export function pendingAgain({ lastError, nextTryAt, theirs, ...item }) {
-  const fresh = { ...item, status: 'pending', attempts: 0 };
-  return item.unproven ? withStatus(fresh, 'waiting', 'awaitingOwnPhone') : fresh;
+export function pendingAgain({ lastError, nextTryAt, ...item }) {
+  if (item.unproven) return withStatus({ ...item, attempts: 0 }, 'waiting', 'awaitingOwnPhone');
+  const { theirs, ...own } = item;
+  return { ...own, status: 'pending', attempts: 0 };
 }
 
 /** Whether a record came in a file, and takes more than a cashier's role to write. */

@@ -5,7 +5,7 @@ import { StationError } from '../errors.js';
 import { shiftIdOf } from '../records/index.js';
 import { backedOff } from './backoff.js';
 import { MAX_BATCH_RECORDS } from './batch.js';
-import { dueItems, inSendingOrder, senderOf } from './outbox.js';
+import { dueItems, followsDoubt, inSendingOrder, senderOf } from './outbox.js';
 import { pushOnce } from './push.js';
 import { isSendable, pendingAgain, withStatus } from './queue.js';
 
@@ -48,22 +48,32 @@ export function createSender(link, { getMode, sessions, onProgress }) {
   // A reading that was refused for another's litres may fit now that the other has changed.
   const mayFitNow = ({ lastError }) => changedIds.has(lastError?.params.readingId);
 
+  const noteWait = (items, code) =>
+    update(
+      items,
+      (item) => isSendable(item) && item.lastError?.code !== code,
+      (item) => withStatus(pendingAgain(item), 'waiting', code),
+    );
+
   async function plan(wish) {
     await update(store.queue(), mayFitNow, pendingAgain);
     const held = sessions.all();
+    const [behind, free] = partition(due({ ...wish, online: true }), ({ shiftId }) =>
+      followsDoubt(store, shiftId),
+    );
     const [sends, stuck] = partition(
-      due({ ...wish, online: true }).map((item) => ({
-        item,
-        session: senderOf(store, item, held),
-      })),
+      free.map((item) => ({ item, session: senderOf(store, item, held) })),
       'session',
     );
     changedIds.clear();
     const ordered = inSendingOrder(store, sends);
-    await update(
+    await noteWait(
+      behind.filter(({ entity }) => entity === 'shifts'),
+      'earlierShiftOpen',
+    );
+    await noteWait(
       stuck.map(({ item }) => item),
-      (item) => isSendable(item) && item.lastError?.code !== 'awaitingSignIn',
-      (item) => withStatus(pendingAgain(item), 'waiting', 'awaitingSignIn'),
+      'awaitingSignIn',
     );
     return ordered;
   }

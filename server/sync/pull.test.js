@@ -146,6 +146,8 @@ test('the credit warning misses no sale on its way to the server, nor another ph
       customerId: 'c1',
       payments: [{ kind: 'credit', baseAmount: '200.00' }],
     })?.balance;
+  await sell(cashier, shift, { qty: '10' });
+  await settle();
   cashier.line = ({ path }, forward) => (path === '/master' ? noResponse() : forward());
   await sell(cashier, shift, { amount: '900', methodId: 'credit', customerId: 'c1' });
   await settle();

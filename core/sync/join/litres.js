@@ -2,20 +2,14 @@ import dropWhile from 'lodash/dropWhile.js';
 import max from 'lodash/max.js';
 import pick from 'lodash/pick.js';
 import uniq from 'lodash/uniq.js';
-import { decimal } from '../../money.js';
 import { derivedId } from '../../records/ids.js';
 import { isOpen, isSold } from '../../records/sheet.js';
-import { covers, isRunning, litresBetween, stretchesOf } from '../../shifts/meters.js';
+import { covers, isRunning, stretchesOf } from '../../shifts/meters.js';
 import { timestamp } from '../../time.js';
+import { isPast } from '../dial.js';
 
 // Derived, so that every phone that holds the second shift makes the same records of it.
 export const joinedIdOf = (id) => derivedId('joined', id);
-
-/** On a dial that runs through zero, the shorter way round tells which value came later. */
-function isPast(value, mark, { maxReading }) {
-  const ahead = litresBetween(mark, value, maxReading);
-  return ahead.gt(0) && ahead.lt(decimal(maxReading).times('0.5'));
-}
 
 const isReplacement = ({ startedBy }) => startedBy === 'replacement';
 

@@ -1,12 +1,10 @@
 import findLast from 'lodash/findLast.js';
 import { decimal, litres } from '../../money.js';
 import { newRecord, putAndQueue, revisedRecord } from '../../phone/phone.js';
-import { isRunning, meteredQty, stretchesOf } from '../../shifts/meters.js';
+import { stretchesOf } from '../../shifts/meters.js';
+import { holdsTest } from '../dial.js';
 import { isUnproven } from '../queue.js';
 import { joinedIdOf } from './litres.js';
-
-const holdsTest = (reading, testQty) =>
-  isRunning(reading) || decimal(testQty).lte(meteredQty(reading));
 
 /** Test litres stay with their reading, or else go to the newest one that ran so many. */
 function placeTestLitres(phone, second, readings) {
@@ -42,23 +40,25 @@ export function joinReadings(phone, tx, { second, hosts, home, plan }) {
   return [...readings.values()];
 }
 
-/** A shift that followed the second now follows `home`, so that a corrected closing reaches it. */
+/**
+ * A shift that followed the second now follows `home`, so that a corrected closing reaches it.
+ * One that does not start where `home` ends keeps its link, and the server judges it by its litres.
+ */
 export async function relinkFollowers(phone, tx, { second, home }, readings) {
-  const relink = (entity, record, changes) =>
+  const atHome = readings.filter(({ shiftId }) => shiftId === home.shift.id);
+  const lastOn = (meterId) => stretchesOf(atHome, meterId).at(-1);
+  function relink(entity, record, changes) {
+    if (isUnproven(phone.store, entity, record)) return;
     putAndQueue(phone, tx, entity, revisedRecord(phone, record, changes));
-  const isOwn = (entity, record) => !isUnproven(phone.store, entity, record);
-  const followers = phone.store.shifts().filter((one) => one.previousShiftId === second.shift.id);
+  }
 
-  for (const shift of followers.filter((one) => isOwn('shifts', one))) {
+  for (const shift of phone.store
+    .shifts()
+    .filter((one) => one.previousShiftId === second.shift.id)) {
+    const sheet = await phone.store.loadSheet(shift.id);
+    const firsts = sheet.readings.filter(({ startedBy }) => startedBy === 'shift');
+    if (!firsts.every(({ meterId, opening }) => lastOn(meterId)?.closing === opening)) continue;
     relink('shifts', shift, { previousShiftId: home.shift.id });
-    for (const reading of (await phone.store.loadSheet(shift.id)).readings) {
-      const previous = findLast(stretchesOf(readings, reading.meterId), {
-        closing: reading.opening,
-      });
-      const followedSecond = second.readings.some(({ id }) => id === reading.previousId);
-      if (followedSecond && previous && isOwn('readings', reading)) {
-        relink('readings', reading, { previousId: previous.id });
-      }
-    }
+    for (const first of firsts) relink('readings', first, { previousId: lastOn(first.meterId).id });
   }
 }

@@ -1,0 +1,55 @@
+import { fail } from '../errors.js';
+import { putAndQueue, revisedRecord } from '../phone/phone.js';
+import { isOpen } from '../records/sheet.js';
+import { isRunning } from '../shifts/meters.js';
+import { holdsTest, isPast } from './dial.js';
+import { pendingAgain, queueIdOf } from './queue.js';
+
+/** Whatever followed a reading that is gone now follows the one before that. */
+function closeUp(phone, tx, gone) {
+  for (const item of phone.store.queue()) {
+    const next = phone.store.get(item.entity, item.entityId);
+    if (next.previousId !== gone.id) continue;
+    tx.put('readings', revisedRecord(phone, next, { previousId: gone.previousId }));
+    tx.enqueue(pendingAgain(item));
+  }
+}
+
+/** Takes a record that the server does not hold off the phone. */
+export function discard(phone, { tx }, { entity, entityId }) {
+  const record = phone.store.get(entity, entityId);
+  if (entity === 'readings') closeUp(phone, tx, record);
+  tx.remove(entity, record);
+  tx.dequeue(queueIdOf(entity, entityId));
+}
+
+/** The changes that leave a reading the litres before or after another's, if it has any. */
+function trimmedBy(other, reading, shift) {
+  if (isPast(other.opening, reading.opening, reading)) {
+    return { closing: other.opening, closedAt: reading.closedAt ?? other.recordedAt };
+  }
+  if (isRunning(other)) return undefined;
+  const runsOn = isRunning(reading)
+    ? isOpen(shift)
+    : isPast(reading.closing, other.closing, reading);
+  return runsOn ? { opening: other.closing, previousId: other.id } : undefined;
+}
+
+/** For a reading refused because another claims some of its litres: it gives those up. */
+export async function trimReading(phone, work, item) {
+  const { shiftId, readingId } = item.lastError.params;
+  await phone.store.loadSheet(shiftId);
+  const reading = phone.store.get('readings', item.entityId);
+  const other =
+    phone.store.queueItem(queueIdOf('readings', readingId))?.theirs ??
+    phone.store.get('readings', readingId) ??
+    fail('recordNotOnPhone');
+  const trimmed = trimmedBy(other, reading, work.shift);
+  if (!trimmed && !item.theirs) return discard(phone, work, item);
+
+  // The server keeps every reading that it has taken, so this one stays, with no litres.
+  const { opening } = item.theirs ?? {};
+  const changes = trimmed ?? { opening, closing: opening, closedAt: reading.recordedAt };
+  if (!holdsTest({ ...reading, ...changes }, reading.testQty ?? 0)) changes.testQty = undefined;
+  return putAndQueue(phone, work.tx, 'readings', revisedRecord(phone, reading, changes));
+}
