@@ -1,4 +1,3 @@
-/* global self, caches */
 // Lets the web build open with no network. The page fills the cache: see services/offlineCopy.
 
 const PAGE_PATIENCE_MS = 3000;

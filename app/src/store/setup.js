@@ -4,6 +4,7 @@ import { refreshMaster } from '@fuel-station/core/sync/masterData.js';
 import { parseNote } from '@fuel-station/core/text.js';
 import { MAX_DEVICE_NAME_LENGTH } from '../config/limits';
 import { apiAt } from '../services/api';
+import { claimDevice } from '../services/deviceClaim';
 import { parseServerAddress } from '../services/serverAddress';
 import { saveDeviceSettings } from './settings';
 import { blame, readCredentials } from './signIn';
@@ -45,7 +46,7 @@ export const setUp = (form, onStep) => async (dispatch, _getState, station) => {
   // The admin can then sign in offline if the server moves. Their token is not left on the phone.
   await offline.remember(session.user, credentials.password);
   await dispatch(saveDeviceSettings({ serverUrl }));
-  await store.commit((tx) => tx.set('device', { code, name }));
+  await claimDevice(store, { code, name });
 };
 
 /** Follows the server to a new address. The tables, the queue and the device code stay. */

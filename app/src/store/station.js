@@ -3,6 +3,7 @@ import { createSyncEngine } from '@fuel-station/core/sync/engine.js';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 import { apiAt } from '../services/api';
+import { dropCopiedDevice } from '../services/deviceClaim';
 import { watchForeground, watchNetwork } from '../services/lifecycle';
 import { openOfflineSignIn } from '../services/offlineSignIn';
 import { openStorage } from '../services/storage';
@@ -29,6 +30,7 @@ export async function openStation(settings) {
   const now = () => Date.now();
   const device = () => station.redux.getState().settings.device;
   const store = await openStore({ ...(await openStorage()), now });
+  await dropCopiedDevice(store);
   const offline = await openOfflineSignIn(now);
   const tokens = await openTokens(offline.users());
   const api = apiAt(() => device().serverUrl);
