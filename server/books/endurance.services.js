@@ -71,7 +71,7 @@ async function sellUntil(isOver, phone, shift) {
 async function killAgainAndAgain({ signal }, station, servers, index) {
   for (let kill = 0; kill < KILLS / servers.length; kill += 1) {
     await sleep(random(LONGEST_LIFE_MS * servers.length), undefined, { signal });
-    await servers[index].kill();
+    await servers[index].stop('SIGKILL');
     servers[index] = await station.serve();
   }
 }
@@ -79,7 +79,7 @@ async function killAgainAndAgain({ signal }, station, servers, index) {
 async function endure(t, { serverCount, onPostgres }) {
   const books = await createTrytonCompany();
   const station = await installStation(t, { onPostgres });
-  assert.equal((await station.connect(books.settings)).failed, false);
+  assert.equal((await station.connect(books.settings)).status, 0);
   const servers = await Promise.all(times(serverCount, station.serve));
   const errorCodes = new Set();
   const api = apiOver(servers, errorCodes);
@@ -99,8 +99,8 @@ async function endure(t, { serverCount, onPostgres }) {
   const selling = Promise.all(phones.map((phone) => sellUntil(() => isOver, phone, shift)));
   const [soldByPhone] = await Promise.all([selling, killing.finally(() => (isOver = true))]);
   const sold = soldByPhone.flat().sort();
+  t.diagnostic(`${sold.length} sales, ${(await books.references()).length} moves by the last kill`);
   await syncAll().then(syncAll);
-  t.diagnostic(`${sold.length} sales`);
 
   // A server that had lost what it acknowledged would have answered `serverRestored`.
   assert.deepEqual([...errorCodes], []);

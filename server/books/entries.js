@@ -2,7 +2,6 @@ import groupBy from 'lodash/groupBy.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import { mergeLines, reversed } from '#core/journal/lines.js';
-import { withoutBlanks } from '#core/records/index.js';
 
 /** The accounts that are kept for each customer or employee. */
 export const PARTY_JOBS = ['customers', 'employeeCash', 'employeeDues'];
@@ -32,18 +31,16 @@ function lineForBooks(line, company, master) {
   const { job, account, amount, customerId, employeeId, productId, currencyId, qty } = line;
   const party = master.get('customers', customerId) ?? master.get('employees', employeeId);
   const isForeign = currencyId !== undefined && currencyId !== company.baseCurrencyId;
-  return withoutBlanks({
+  return {
     job,
     account,
     amount,
     qty,
     party: party && codeOf(company.id, party.id),
     label: (party ?? master.get('products', productId))?.name,
-    ...(isForeign && {
-      currency: master.need('currencies', currencyId).code,
-      currencyAmount: line.currencyAmount,
-    }),
-  });
+    currency: isForeign ? master.need('currencies', currencyId).code : undefined,
+    currencyAmount: isForeign ? line.currencyAmount : undefined,
+  };
 }
 
 /** A journal entry as other systems take it, with codes and names in place of the station's ids. */

@@ -1,8 +1,22 @@
 import { setImmediate } from 'node:timers/promises';
 
-const POSITIONS_PER_READ = 500;
+// Pages this small are freed by the quick garbage collection, which keeps the server's memory flat.
+const POSITIONS_PER_READ = 100;
 
-export const entryFrom = ({ seq, lines, ...entry }) => ({ ...entry, lines: JSON.parse(lines) });
+const COLUMNS = [
+  'position',
+  'reference',
+  'entity',
+  'source',
+  'companyId',
+  'branchId',
+  'shiftId',
+  'date',
+  'description',
+  'lines',
+];
+
+const entryFrom = (row) => Object.assign(row, { lines: JSON.parse(row.lines) });
 
 /** A query for a company's entries, in some branches and between two dates where those are given. */
 export const journalOf = (db, { companyId, branchIds, from, to }) =>
@@ -14,7 +28,7 @@ export const journalOf = (db, { companyId, branchIds, from, to }) =>
     .$if(to, (query) => query.where('date', '<=', to));
 
 export async function entriesWhere(db, companyId, column, values) {
-  const rows = journalOf(db, { companyId }).selectAll().where(column, 'in', values);
+  const rows = journalOf(db, { companyId }).select(COLUMNS).where(column, 'in', values);
   return (await rows.orderBy('position').execute()).map(entryFrom);
 }
 
@@ -25,7 +39,7 @@ export async function entriesWhere(db, companyId, column, values) {
 export async function* journalPages(db, { after, through, ...filters }) {
   for (let start = after; start < through; start += POSITIONS_PER_READ) {
     const rows = await journalOf(db, filters)
-      .selectAll()
+      .select(COLUMNS)
       .where('position', '>', start)
       .where('position', '<=', Math.min(start + POSITIONS_PER_READ, through))
       .orderBy('position')

@@ -91,3 +91,21 @@ test('a cursor from before a restore is refused, since entries after it would be
     .get('/journal', { companyId: 'sa', cursor });
   assert.deepEqual([status, body.code], [409, 'serverRestored']);
 });
+
+test('an export that fails midway breaks off, so that it cannot pass for a whole one', async (t) => {
+  const failing = await startTestServer();
+  t.after(failing.close);
+  await sendMorning(failing);
+  const row = await failing.db.selectFrom('journalEntries').selectAll().executeTakeFirst();
+  const damaged = { ...row, position: 5000, lines: '[' };
+  await failing.db.insertInto('journalEntries').values(damaged).execute();
+
+  const authorization = `Bearer ${await failing.tokenFor('admin')}`;
+  for (const encoding of ['identity', 'gzip']) {
+    const headers = { authorization, 'accept-encoding': encoding };
+    const isWhole = await fetch(`${failing.url}/journal?companyId=sa&format=csv`, { headers })
+      .then((reply) => reply.text().then(() => reply.ok))
+      .catch(() => false);
+    assert.equal(isWhole, false);
+  }
+});

@@ -7,12 +7,11 @@ test('an administrator is told what Tryton lacks, connects, and disconnects', as
   const { admin, accounts, settings } = await createTrytonCompany();
   const station = await installStation(t);
   async function expect(running, failed, pattern) {
-    const result = await running;
-    assert.match(result.output, pattern);
-    assert.equal(result.failed, failed);
-    assert.ok(!result.output.includes(settings.password));
+    const { status, stdout, stderr } = await running;
+    assert.match(failed ? stderr : stdout, pattern);
+    assert.equal(status, Number(failed));
+    assert.ok(!(stdout + stderr).includes(settings.password));
   }
-  const books = (...args) => station.run(['books', ...args]);
   const setSalesCode = (code) => admin.call('account.account', 'write', [accounts.sales], { code });
   const linkGroup = await admin.idOf('res.group', 'name', 'Fuel link');
   const changeGroups = (action) =>
@@ -38,9 +37,9 @@ test('an administrator is told what Tryton lacks, connects, and disconnects', as
 
   await expect(station.connect(settings), false, /sa: linked to tryton\n {2}Master data read/);
   await expect(station.connect(settings), false, /sa: linked to tryton/);
-  await expect(books('status'), false, /sa: linked to tryton[^]*kw: not linked/);
-  await expect(books('refresh', 'sa'), false, /Entries waiting: 0\n$/);
-  await expect(books('export', 'sa'), true, /would double them/);
-  await expect(books('disconnect', 'sa'), false, /sa: not linked/);
-  await expect(books('export', 'sa'), false, /no new entries/);
+  await expect(station.books('status'), false, /sa: linked to tryton[^]*kw: not linked/);
+  await expect(station.books('refresh sa'), false, /Entries waiting: 0\n$/);
+  await expect(station.books('export sa'), true, /would double them/);
+  await expect(station.books('disconnect sa'), false, /sa: not linked/);
+  await expect(station.books('export sa'), false, /no new entries/);
 });

@@ -1,10 +1,10 @@
 import { stringify } from 'csv-stringify/sync';
 import { asText } from '../../spreadsheet/csv.js';
-import { forBooks, oneLine, sidesOf } from '../entries.js';
+import { forBooks, sidesOf } from '../entries.js';
 
 const NUMBER_FIELDS = ['debit', 'credit', 'currencyAmount', 'qty'];
 
-/** Each layout has its columns' headings by field, and makes the rows of one entry. */
+/** Each layout has its columns' headings by field, and gives the cells that are not a line's own. */
 export const CSV_LAYOUTS = {
   general: {
     columns: {
@@ -21,7 +21,7 @@ export const CSV_LAYOUTS = {
       currencyAmount: 'Amount in Currency',
       qty: 'Litres',
     },
-    rowsOf: (entry) => entry.lines.map((line) => ({ ...entry, ...line, ...sidesOf(line) })),
+    cellsOf: (entry) => entry,
   },
   odoo: {
     columns: {
@@ -37,30 +37,35 @@ export const CSV_LAYOUTS = {
       currencyAmount: 'Journal Items/Amount in Currency',
     },
     // Odoo finds a partner by name, and starts a new entry at each row that has a reference.
-    rowsOf: ({ reference, date, description, lines }, { base, journal }) =>
-      lines.map((line, index) => ({
-        ...(index === 0 && { reference, date, journal }),
-        description,
-        currency: base.code,
-        currencyAmount: line.amount,
-        ...line,
-        ...sidesOf(line),
-        party: line.party && (line.label ?? line.party),
-      })),
+    cellsOf: ({ reference, date, description, lines }, line, { base, journal }) => ({
+      description,
+      party: line.party && (line.label ?? line.party),
+      currency: line.currency ?? base.code,
+      currencyAmount: line.currencyAmount ?? line.amount,
+      ...(line === lines[0] && { reference, date, journal }),
+    }),
   },
 };
 
-const cellOf = (row, field) =>
-  NUMBER_FIELDS.includes(field) ? row[field] : row[field] && asText(oneLine(row[field]));
+function rowOf(fields, cells, line) {
+  const sides = sidesOf(line);
+  return fields.map((field) => {
+    const value = cells[field] ?? sides[field] ?? line[field];
+    return !value || NUMBER_FIELDS.includes(field) ? value : asText(value);
+  });
+}
 
 export const csvHeading = ({ layout }) =>
   stringify([Object.values(CSV_LAYOUTS[layout].columns)], { bom: true });
 
 /** The rows of entries that `forBooks` made. The options are `{ layout, base, journal }`. */
 export function csvRows(entries, options) {
-  const { columns, rowsOf } = CSV_LAYOUTS[options.layout];
-  const rows = entries.flatMap((entry) => rowsOf(entry, options));
-  return stringify(rows.map((row) => Object.keys(columns).map((field) => cellOf(row, field))));
+  const { columns, cellsOf } = CSV_LAYOUTS[options.layout];
+  const fields = Object.keys(columns);
+  const rowsOf = (entry) =>
+    entry.lines.map((line) => rowOf(fields, cellsOf(entry, line, options), line));
+  // Some spreadsheets also split at these marks, and what follows one could be a formula.
+  return stringify(entries.flatMap(rowsOf), { quoted_match: /[\r\t;]/ });
 }
 
 export async function* csvJournal(pages, { master }) {

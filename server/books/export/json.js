@@ -1,7 +1,9 @@
 import { sidesOf } from '../entries.js';
 
-const asJson = (entry) =>
-  JSON.stringify({ ...entry, lines: entry.lines.map((line) => ({ ...line, ...sidesOf(line) })) });
+function asJson(entry) {
+  for (const line of entry.lines) Object.assign(line, sidesOf(line));
+  return JSON.stringify(entry);
+}
 
 /** `{ cursor, more, entries }`, written a page at a time. */
 export async function* jsonJournal(pages, { cursor, more }) {

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { indexMaster } from '#core/master.js';
+import { createSampler } from '#core/sample/sampler.js';
 import { entriesOf } from '#core/sync/entries.js';
 import { createTestPhone, openAt, sell } from '#core/testing/phone.js';
-import { masterTables } from '#core/testing/station.js';
+import { masterTables, MORNING_MS } from '#core/testing/station.js';
 import { DAY_MS } from '#core/time.js';
 import { listUsers } from '../../auth/users.js';
 import { differenceOf } from '../entries.js';
@@ -71,6 +72,21 @@ test('an expired session is renewed, and a wrong password is named', async (t) =
   assert.equal((await openTryton(settings).readChart()).currency, 'SAR');
   const mistyped = openTryton({ ...settings, password: 'mistyped' });
   await assert.rejects(mistyped.readChart(), { code: 'booksSignInRefused' });
+});
+
+test('a week of varied shifts is taken whole', async (t) => {
+  const books = await createTrytonCompany();
+  const server = await startLinkedServer(t, books);
+  const sampler = createSampler({ master: indexMaster(masterTables), seed: 7 });
+  for (let day = 0; day < 7; day += 1) {
+    const openedAt = MORNING_MS + day * DAY_MS;
+    await send(
+      server,
+      entriesOf(sampler.nextShift({ pointId: 'p1', openedAt, invoiceCount: 15 }).sheet),
+    );
+  }
+  await server.catchUp();
+  await assertEachEntryOnce(server, books);
 });
 
 test('lines carry their party and their second currency', async (t) => {
