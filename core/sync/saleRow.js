@@ -23,7 +23,7 @@ function paymentsOf({ id, tenders, tendered }, total, places) {
   const payments = [];
   const rest = () => decimal(total).minus(sum(payments, ({ baseAmount }) => baseAmount));
   for (const [index, tender] of tenders.entries()) {
-    const payment = { ...tender, ...tendered[index], id: lineIdOf(id, index), invoiceId: id };
+    const payment = { id: lineIdOf(id, index), invoiceId: id, ...tender, ...tendered[index] };
     if (payment.amount === undefined) {
       payment.amount = payment.baseAmount = index === 0 ? total : fixed(rest(), places);
     } else {
@@ -46,9 +46,9 @@ export function invoiceOfRow(row) {
     ? priceByQty(figure(typed.slice(0, -1)), fields, places)
     : priceByAmount(figure(typed), fields, places);
   return {
+    id,
     ...fields,
     ...figures,
-    id,
     number: invoiceNumberOf(fields.deviceCode, counter),
     createdAt: timestamp(time),
     payments: paymentsOf(row, figures.total, places),

@@ -7,15 +7,17 @@ import { insertAll, lastPosition, whereAmong } from '../records/table.js';
 import { postingDate } from './dates.js';
 import { duesOf } from './dues.js';
 
-async function earlierEntries(trx, dues) {
-  // An invoice is stored only once, so it has none.
-  const sources = dues.filter(({ entity }) => entity !== 'invoices').map(({ record }) => record.id);
-  const entries = trx.selectFrom('journalEntries').select(['source', 'lines']);
-  return groupBy(await whereAmong(entries, 'source', sources), 'source');
-}
+const entriesOf = (trx, { shift, record }) =>
+  trx
+    .selectFrom('journalEntries')
+    .select('lines')
+    .where((eb) => eb.and({ shiftId: shift.id, source: record.id }))
+    .execute();
 
-function entryFor({ entity, record, shift, description, lines: due }, earlier = [], master) {
-  const posted = earlier.flatMap(({ lines }) => JSON.parse(lines));
+function entryFor({ entity, record, shift, description, lines: due }, earlier, master) {
+  const posted = earlier
+    .flatMap(({ lines }) => JSON.parse(lines))
+    .map(({ account, ...line }) => line);
   const lines = posted.length > 0 ? linesToPost(due, posted) : due;
   const { id: companyId, accounts } = master.companyOf(shift.branchId);
   return {
@@ -28,7 +30,7 @@ function entryFor({ entity, record, shift, description, lines: due }, earlier = 
     reference: earlier.length > 0 ? `${record.id}/${earlier.length + 1}` : record.id,
     date: postingDate(master, shift, record),
     description,
-    lines: lines.map((line) => ({ ...line, account: accounts[line.job] })),
+    lines: lines.map((line) => ({ account: accounts[line.job], ...line })),
   };
 }
 
@@ -48,11 +50,13 @@ function customersAfter(entries, master) {
  * records arrive changes no balance. Entries are only ever added.
  */
 export async function postChanges(trx, seq, { desk, master }) {
-  const dues = await duesOf(trx, { desk, master });
-  const earlier = await earlierEntries(trx, dues);
-  const entries = dues
-    .map((due) => entryFor(due, earlier[due.record.id], master))
-    .filter(({ lines }) => lines.length > 0);
+  const entries = [];
+  for (const due of await duesOf(trx, { desk, master })) {
+    // An invoice is stored only once, so it has posted nothing yet.
+    const earlier = due.entity === 'invoices' ? [] : await entriesOf(trx, due);
+    const entry = entryFor(due, earlier, master);
+    if (entry.lines.length > 0) entries.push(entry);
+  }
 
   const last = await lastPosition(trx, 'journalEntries');
   const rows = entries.map((entry, index) => ({

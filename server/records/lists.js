@@ -3,9 +3,9 @@ import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { fail } from '#core/errors.js';
-import { namesOf } from '#core/master.js';
 import { latinDigits } from '#core/numbers.js';
-import { invoiceNumberOf } from '#core/records/ids.js';
+import { namedLike } from '#core/operations/search.js';
+import { invoiceNumberOf, numberParts } from '#core/records/ids.js';
 import { withoutBlanks } from '#core/records/index.js';
 import { currentMaster } from '../master/current.js';
 import { numberKeyOf, recordIn, unindexed, whereAmong } from './table.js';
@@ -16,11 +16,18 @@ const ORDER = ['businessDate', 'at', 'id'];
 /** A page's `next`: its last record's place in the order. */
 export const PAGE_MARK = /^\d{4}-\d\d-\d\d_-?\d{1,15}_[0-9a-f-]{36}$/;
 
+/** The invoice numbers that typed text can stand for. A counter alone may be any phone's. */
+async function numbersLike(db, text) {
+  const { prefix, counter } = numberParts(text);
+  const devices = prefix
+    ? [{ code: prefix }]
+    : await db.selectFrom('devices').select('code').execute();
+  return [text, ...devices.map(({ code }) => invoiceNumberOf(code, counter))].map(numberKeyOf);
+}
+
 async function searchStrands(db, master, { search, branchIds }) {
-  const text = latinDigits(search).toLowerCase();
   const companyIds = branchIds.map((id) => master.get('branches', id)?.companyId);
-  const isNamed = (row) =>
-    Object.values(namesOf(row)).some((name) => latinDigits(name).toLowerCase().includes(text));
+  const isNamed = namedLike(search);
   const customers = master.tables.customers.filter(
     (customer) => companyIds.includes(customer.companyId) && isNamed(customer),
   );
@@ -28,10 +35,8 @@ async function searchStrands(db, master, { search, branchIds }) {
     fail('searchTooBroad', { max: MAX_SEARCHED_CUSTOMERS });
   }
 
-  const devices = /^\d+$/.test(text) ? await db.selectFrom('devices').select('code').execute() : [];
-  const numbers = [text, ...devices.map(({ code }) => invoiceNumberOf(code, text))];
   return [
-    ['number', 'in', numbers.map(numberKeyOf)],
+    ['number', 'in', await numbersLike(db, latinDigits(search))],
     ...customers.map(({ id }) => ['customerId', '=', id]),
   ];
 }

@@ -17,5 +17,6 @@ export async function up(db) {
     .execute();
   const index = (name) => db.schema.createIndex(name).on('journalEntries');
   await index('journalByCompany').columns(['companyId', 'position']).execute();
-  await index('journalBySource').column('source').execute();
+  // Led by the shift, a batch writes a few of its pages. By random ids it would write them all.
+  await index('journalBySource').columns(['shiftId', 'source']).execute();
 }

@@ -1,7 +1,8 @@
+import omit from 'lodash/omit.js';
+
 /** A record with just these flags, of which the false ones are left out. */
 export function flagged(record, candidates) {
   const flags = candidates.filter(Boolean);
   if (flags.length > 0) return { ...record, flags };
-  const { flags: cleared, ...plain } = record;
-  return cleared ? plain : record;
+  return record.flags ? omit(record, 'flags') : record;
 }
