@@ -90,18 +90,28 @@ export function useSaleForm(sheet, params) {
     autoPrint(sheet, invoice);
   });
 
+  function startAfresh() {
+    Object.keys(saving.problems).forEach(saving.clearProblem);
+    clear();
+  }
+
   const drafting = useAction(async () => {
     await saveDraft(phone, shift.id, form);
     succeeded();
     if (isErrand) navigation.goBack();
-    clear();
+    startAfresh();
   });
+
+  async function discard() {
+    const question = { title: t('sale.clear'), confirmLabel: t('common.discard'), tone: 'bad' };
+    if (await confirm(question)) startAfresh();
+  }
 
   return {
     form,
     isTyped,
     change,
-    clear,
+    discard,
     lineFor,
     review,
     limitWarning,

@@ -2,7 +2,7 @@ import { decimal } from '@fuel-station/core/money.js';
 import { receiptOf } from '@fuel-station/core/printing/receipt.js';
 import { isChange } from '@fuel-station/core/sales/payments.js';
 import { syncStateOf } from '@fuel-station/core/sync/queue.js';
-import { Button, EmptyState, Figure, Screen, SyncPill } from '../../components';
+import { Button, EmptyState, Figure, Inline, Screen, SyncPill } from '../../components';
 import { Ticket } from '../../components/Ticket';
 import { useLocale, useMaster, useStored } from '../../hooks';
 import { usePrinting } from '../../hooks/usePrinting';
@@ -26,7 +26,7 @@ export function ReceiptScreen({ title, sheet, invoiceId, isNew, navigation }) {
     );
   }
 
-  const change = isNew && invoice.payments.find(isChange);
+  const change = invoice.payments.find(isChange);
   const print = {
     icon: 'print-outline',
     label: t('print.print'),
@@ -54,12 +54,17 @@ export function ReceiptScreen({ title, sheet, invoiceId, isNew, navigation }) {
         </>
       }
     >
-      {change && (
-        <Figure
-          tone="good"
-          label={t('sale.changeDue')}
-          value={moneyIn(decimal(change.amount).neg())}
-        />
+      {isNew && (
+        <Inline equal gap="md">
+          <Figure label={t('common.total')} value={moneyIn(invoice.total)} />
+          {change && (
+            <Figure
+              tone="good"
+              label={t('sale.changeDue')}
+              value={moneyIn(decimal(change.amount).neg())}
+            />
+          )}
+        </Inline>
       )}
       <InvoiceNotices sheet={sheet} invoice={invoice} />
       <Ticket ticket={receiptOf(invoice, { sheet, master, locale })} />

@@ -61,7 +61,12 @@ export function SaleForm({ title, sheet, navigation, points, ...params }) {
           onPress={sale.saving.run}
         >
           {sale.isTyped && (
-            <IconButton onDark icon="trash-outline" label={t('sale.clear')} onPress={sale.clear} />
+            <IconButton
+              onDark
+              icon="trash-outline"
+              label={t('sale.clear')}
+              onPress={sale.discard}
+            />
           )}
         </ActionBar>
       }

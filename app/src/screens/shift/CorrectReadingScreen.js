@@ -1,15 +1,16 @@
 import { plain } from '@fuel-station/core/money.js';
 import { correctReading, hasOwnOpening } from '@fuel-station/core/phone/readings.js';
 import { isRunning, rolledOver } from '@fuel-station/core/shifts/meters.js';
-import { Card, Dropdown, Field, NumberField, Row } from '../../components';
+import { Card, Dropdown, Field, NumberField } from '../../components';
 import { useLocale } from '../../hooks';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
 import { useForm } from '../../hooks/useForm';
 import { ClosingCard } from './ClosingCard';
+import { ReadingEdits } from './ReadingEdits';
 import { ShiftForm } from './ShiftForm';
 
 export function CorrectReadingScreen({ title, sheet, shiftId, readingId }) {
-  const { t, dateTime, typed } = useLocale();
+  const { t, typed } = useLocale();
   const names = useShiftNames();
   const reading = sheet.readings.find(({ id }) => id === readingId);
   const asTyped = (value) => value && typed(plain(value));
@@ -53,13 +54,7 @@ export function CorrectReadingScreen({ title, sheet, shiftId, readingId }) {
         />
         <Field label={t('common.reason')} {...form.text('reason')} />
       </Card>
-      {reading.edits && (
-        <Card title={t('shift.changes')}>
-          {reading.edits.map(({ revision, by, at, reason }) => (
-            <Row key={revision} label={dateTime(at)} note={reason} value={by} />
-          ))}
-        </Card>
-      )}
+      <ReadingEdits reading={reading} />
     </ShiftForm>
   );
 }

@@ -1,4 +1,4 @@
-import { ActionBar, Screen, Text } from '../../components';
+import { Button, Screen, Text } from '../../components';
 import { useLocale } from '../../hooks';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
 
@@ -10,7 +10,8 @@ export function ShiftForm({ title, sheet, hint, form, children }) {
     <Screen
       title={title}
       subtitle={names.point(sheet.shift.pointId)}
-      bar={<ActionBar actionLabel={t('common.save')} {...form.button} />}
+      narrow
+      footer={<Button label={t('common.save')} {...form.button} />}
     >
       <Text variant="secondary">{hint}</Text>
       {children}
