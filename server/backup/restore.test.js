@@ -8,8 +8,10 @@ import { entriesOf } from '#core/sync/entries.js';
 import { master, MORNING_MS, users } from '#core/testing/station.js';
 import { endAccess } from '../auth/administer.js';
 import { currentCursor, isKnownCursor } from '../db/commit.js';
+import { openDatabase } from '../db/database.js';
 import { MIGRATIONS } from '../db/migrate.js';
 import { ingest } from '../records/ingest.js';
+import { bareInvoice, bareShift } from '../records/testing/bodies.js';
 import { startStation } from '../records/testing/station.js';
 import { startMemoryServer } from '../testing/server.js';
 import { backUp } from './backUp.js';
@@ -62,6 +64,27 @@ test('a backup carries a whole station to SQLite, and on to another database', a
   const contents = await contentsOf(moved, station.shiftId);
   assert.equal(contents.at(-1).invoices.length, 450);
   assert.deepEqual(contents, await contentsOf(station, station.shiftId));
+});
+
+test('a backup taken while sales come in holds each of them with its entry, or not at all', async (t) => {
+  const station = await startStation(t);
+  const shift = await station.store('shifts', bareShift());
+  const sell = () => station.store('invoices', bareInvoice(shift));
+  await sell();
+  const file = join(station.dataDir, 'backup.gz');
+  const reader = await openDatabase(station);
+  let isBusy = true;
+  const backingUp = backUp(reader, file, MORNING_MS).finally(() => (isBusy = false));
+  while (isBusy) await sell();
+  await backingUp;
+  await reader.destroy();
+
+  const restored = await startStation(t, EMPTY);
+  await restore(restored.db, file, MORNING_MS);
+  const { invoices } = await restored.read(`/shifts/${shift.id}/sheet`);
+  const posted = (await restored.entries()).map(({ source }) => source);
+  assert.ok(invoices.length > 0);
+  assert.deepEqual(new Set(posted), new Set(invoices.map(({ id }) => id)));
 });
 
 test('a restore in place takes the data back, but neither a revocation nor a device code', async (t) => {

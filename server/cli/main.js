@@ -8,6 +8,15 @@ import { addMasterCommands } from './master.js';
 import { addServeCommand } from './serve.js';
 import { addUserCommands } from './users.js';
 
+function causeOf({ code, path, syscall, message }) {
+  if (code === 'ENOENT' && path) return `No such file or folder: "${path}".`;
+  if (/^SQLITE_/.test(code)) return `The database cannot be used: ${message}.`;
+  if (code === 'ECONNREFUSED' || syscall === 'connect') {
+    return `The database at DATABASE_URL does not answer (${code}).`;
+  }
+  return message;
+}
+
 program
   .name('fuel-station')
   .description('The server of Fuel Station Accounting, and the tools to look after it.')
@@ -23,6 +32,5 @@ addBackupCommands(program);
 try {
   await program.parseAsync();
 } catch (error) {
-  // A failed connection to a name with several addresses has a code and no message.
-  program.error(`error: ${error.message || error.code}`);
+  program.error(`error: ${causeOf(error)}`);
 }

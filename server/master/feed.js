@@ -27,22 +27,31 @@ function visibilityFor(user, master) {
   };
 }
 
+/** The rows changed after `since`, or undefined where those would not bring a phone up to date. */
+async function changesFor(trx, user, since) {
+  if (!(await isKnownCursor(trx, since))) return undefined;
+  const changes = await masterRowsAfter(trx, seqOf(since));
+  // A branch imported again after a restore opens its company's older rows to the user.
+  return changes.branches.some(({ id }) => user.allowedBranchIds.includes(id))
+    ? undefined
+    : changes;
+}
+
 /** What a user may see of the master data: the changes after `since`, or else all of it. */
 export const masterFeed = (db, user, since) =>
   readTogether(db, async (trx) => {
     const master = await currentMaster(trx);
-    const full = !(await isKnownCursor(trx, since));
-    const tables = full ? master.tables : await masterRowsAfter(trx, seqOf(since));
+    const changes = await changesFor(trx, user, since);
     const isVisible = visibilityFor(user, master);
     const rowsWhere = (wanted) =>
-      mapValues(tables, (rows, table) =>
+      mapValues(changes ?? master.tables, (rows, table) =>
         rows
           .filter((row) => wanted(row) && isVisible[table](row))
           .map((row) => omit(row, SERVER_NOTES)),
       );
     return {
       cursor: await currentCursor(trx),
-      full,
+      full: !changes,
       ...rowsWhere((row) => !row.removed),
       removed: rowsWhere((row) => row.removed),
     };

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MASTER_TABLES } from '#core/master.js';
-import { master } from '#core/testing/station.js';
+import { master, users } from '#core/testing/station.js';
+import { putUser } from '../auth/users.js';
 import { commit } from '../db/commit.js';
 import { openDatabase } from '../db/database.js';
 import { bareInvoice, bareShift, paid } from '../records/testing/bodies.js';
@@ -46,6 +47,13 @@ test('an unknown cursor gets everything, with the removed rows that old records 
   await changeMaster('employees', 'e2', { removed: true });
   const { full, employees, removed } = await feed('cashier', '1.0123456789abcdef');
   assert.deepEqual([full, employees.length, removed.employees[0].name], [true, 2, 'Bilal']);
+});
+
+test('a user whose branch appears gets its company’s older rows too', async (t) => {
+  const { db, feed, cursor, changeMaster } = await start(t);
+  await commit(db, (trx) => putUser(trx, { ...users.manager, allowedBranchIds: ['jahra'] }));
+  await changeMaster('branches', 'jahra', { ...master.get('branches', 'salmiya'), id: 'jahra' });
+  assert.match(idsIn(await feed('manager', cursor)), /^kw jahra kw-2027 super kwd/);
 });
 
 test('both branches learn of an employee who moves', async (t) => {

@@ -1,7 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
-import { ZERO } from '#core/money.js';
 import { withoutBlanks } from '#core/records/index.js';
 import { commit, readTogether } from '../db/commit.js';
 import { listDevices } from '../devices/devices.js';
@@ -10,7 +9,7 @@ import { putMasterRows, SERVER_NOTES } from '../master/rows.js';
 import { checkChange } from './checks.js';
 import { createDraft } from './draft.js';
 import { LAYOUTS } from './layout.js';
-import { LIVE_FIGURES } from './liveFigures.js';
+import { creditSalesAfter, LIVE_FIGURES } from './liveFigures.js';
 import { booksOwnership } from './ownership.js';
 import { createReport } from './problems.js';
 import { recognise } from './recognise.js';
@@ -18,8 +17,9 @@ import { identifyLines, readLine } from './rows.js';
 
 function recogniseAll(rawSheets, options, report) {
   const sheets = [];
-  for (const sheet of rawSheets)
+  for (const sheet of rawSheets) {
     report.attempt(sheet.name, () => sheets.push(recognise(sheet, options, report)));
+  }
   report.stopOnProblems();
   if (!sheets.some(Boolean)) {
     throw new Error(
@@ -41,19 +41,6 @@ function readEntries(sheets, work) {
       return { ...read, layout: sheet.layout, place: line.place };
     }),
   );
-}
-
-async function creditSalesAfter(trx, date) {
-  const byCustomer = new Map();
-  if (!date) return byCustomer;
-  const entries = trx.selectFrom('journalEntries').select('lines').where('date', '>', date);
-  for await (const { lines } of entries.stream()) {
-    for (const { job, customerId, amount } of JSON.parse(lines)) {
-      if (job === 'customers')
-        byCustomer.set(customerId, (byCustomer.get(customerId) ?? ZERO).plus(amount));
-    }
-  }
-  return byCustomer;
 }
 
 const isChange = ({ row, earlier }) =>

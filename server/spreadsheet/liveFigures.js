@@ -13,6 +13,19 @@ function meter({ row, earlier, place }, _facts, report) {
   return { ...row, lastReading: earlier.lastReading };
 }
 
+export async function creditSalesAfter(trx, date) {
+  const byCustomer = new Map();
+  if (!date) return byCustomer;
+  const entries = trx.selectFrom('journalEntries').select('lines').where('date', '>', date);
+  for await (const { lines } of entries.stream()) {
+    for (const { job, customerId, amount } of JSON.parse(lines)) {
+      if (job !== 'customers') continue;
+      byCustomer.set(customerId, decimal(amount).plus(byCustomer.get(customerId) ?? 0));
+    }
+  }
+  return byCustomer;
+}
+
 const repeats = (imported, { amount, date }) =>
   imported?.amount === amount && (date === undefined || date === imported.date);
 
@@ -29,7 +42,10 @@ function customer({ row, earlier, typed }, { master, balancesAt, laterSales }) {
   };
   const soldInAll = decimal(earlier.creditSales ?? 0);
   if (typed.balance === undefined) return kept;
-  if (typed.creditSales !== undefined) return plus(soldInAll.minus(typed.creditSales));
+  if (typed.creditSales !== undefined) {
+    if (balancesAt) refuse('Give either --balances-at or "Credit sales included", not both.');
+    return plus(soldInAll.minus(typed.creditSales));
+  }
   if (repeats(earlier.importedBalance, importedBalance)) return kept;
   if (!balancesAt && !isZero(soldInAll)) {
     refuse(

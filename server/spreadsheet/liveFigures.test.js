@@ -50,6 +50,7 @@ test('a payment typed into an export counts once, whatever is sold meanwhile', a
   assert.equal(await owedAfter(edited), '1046.60');
   await sell();
   assert.equal(await owedAfter(edited), '1069.90');
+  await assert.rejects(owedAfter(edited, { balancesAt: '2027-01-04' }), /not both/);
 });
 
 test('opening balances imported again keep the sales made since', async (t) => {
