@@ -1,5 +1,6 @@
 import { masterOf } from '../phone/phone.js';
-import { MAX_SHIFTS_LEFT_OUT, reportFor, startReport } from './fold.js';
+import { MAX_PAGE_ROWS, MAX_SHIFTS_LEFT_OUT, reportFor, startReport } from './fold.js';
+import { partsOf } from './periods.js';
 import { coversShift, scopeOf } from './scope.js';
 
 /** The shifts that the phone holds, oldest first, each with the id of the one before at its point. */
@@ -12,29 +13,42 @@ function shiftsInOrder(store) {
   });
 }
 
-async function addShifts(report, store, shifts, { followsMeters, onProgress, signal }) {
-  const lastAt = new Map();
-  async function readingsBefore({ pointId }, earlierId) {
-    if (!followsMeters || !earlierId) return [];
-    const last = lastAt.get(pointId);
-    return (last?.id === earlierId ? last : await store.readSheet(earlierId)).readings;
-  }
-  for (const [done, { shift, earlierId }] of shifts.entries()) {
-    await onProgress?.({ done, total: shifts.length });
+async function stepThrough(items, { onProgress, signal }, step) {
+  for (const [done, item] of items.entries()) {
+    await onProgress?.({ done, total: items.length });
     if (signal?.aborted) throw new Error('The report is no longer wanted.');
-    const sheet = await store.readSheet(shift.id);
-    // It may have been joined to another shift since the list was made.
-    if (!sheet) continue;
-    report.addSheet({ ...sheet, earlierReadings: await readingsBefore(shift, earlierId) });
-    lastAt.set(shift.pointId, { id: shift.id, readings: sheet.readings });
+    await step(item);
   }
 }
 
-async function serverPart(api, { subject, type, ...filters }, leftOut) {
-  if (!api || leftOut.length > MAX_SHIFTS_LEFT_OUT) return undefined;
+function shiftAdder(report, store, { followsMeters }) {
+  const lastAt = new Map();
+  async function readingsBefore({ pointId }, earlierId) {
+    if (!followsMeters) return [];
+    const last = lastAt.get(pointId);
+    return (last?.id === earlierId ? last : await store.readSheet(earlierId))?.readings ?? [];
+  }
+  return async ({ shift, earlierId }) => {
+    const sheet = await store.readSheet(shift.id);
+    // It may have been joined to another shift since the list was made.
+    if (!sheet) return;
+    report.addSheet({ ...sheet, earlierReadings: await readingsBefore(shift, earlierId) });
+    lastAt.set(shift.pointId, { id: shift.id, readings: sheet.readings });
+  };
+}
+
+/** The server's result for each part of the period, or undefined if it cannot be reached. */
+async function askServer(api, { subject, type, ...filters }, leftOut, pacing) {
   const exceptShiftIds = leftOut.map(({ shift }) => shift.id).join();
+  const results = [];
+  let limit = filters.limit ?? MAX_PAGE_ROWS;
   try {
-    return await api.get(`/reports/${subject}/${type}`, { ...filters, exceptShiftIds });
+    await stepThrough(partsOf(filters), pacing, async (part) => {
+      const query = { ...filters, ...part, limit, exceptShiftIds };
+      results.push(await api.get(`/reports/${subject}/${type}`, query));
+      limit = Math.max(1, limit - results.at(-1).rows.length);
+    });
+    return results;
   } catch (error) {
     if (error.code === 'unreachable') return undefined;
     throw error;
@@ -44,7 +58,7 @@ async function serverPart(api, { subject, type, ...filters }, leftOut) {
 /**
  * A report, with its `coverage`. Given an `api`, the `server` adds up every shift but those with
  * records that are still to leave this phone, which adds them itself (`both`). Otherwise the
- * `phone` adds up all that it holds. `onProgress` is awaited before each shift, and `signal` ends the work.
+ * `phone` adds up all that it holds. `onProgress` is awaited between steps, and `signal` ends them.
  */
 export async function reportOnPhone({ store, user }, query, { api, ...pacing } = {}) {
   const master = masterOf(store);
@@ -52,12 +66,13 @@ export async function reportOnPhone({ store, user }, query, { api, ...pacing } =
   const shifts = shiftsInOrder(store).filter(({ shift }) => coversShift(scope, shift));
   const queuedIds = new Set(store.queue().map(({ shiftId }) => shiftId));
   const unsynced = shifts.filter(({ shift }) => queuedIds.has(shift.id));
+  const canAsk = api && unsynced.length <= MAX_SHIFTS_LEFT_OUT;
+  const fromServer = canAsk && (await askServer(api, query, unsynced, pacing));
 
-  const fromServer = await serverPart(api, query, unsynced);
-  if (fromServer && unsynced.length === 0) return { ...fromServer, coverage: 'server' };
   const report = startReport(query, master);
-  const { followsMeters } = reportFor(query);
-  await addShifts(report, store, fromServer ? unsynced : shifts, { followsMeters, ...pacing });
-  if (fromServer) report.addResult(fromServer);
-  return { ...report.result(), coverage: fromServer ? 'both' : 'phone' };
+  const addShift = shiftAdder(report, store, reportFor(query));
+  await stepThrough(fromServer ? unsynced : shifts, pacing, addShift);
+  if (!fromServer) return { ...report.result(), coverage: 'phone' };
+  fromServer.forEach(report.addResult);
+  return { ...report.result(), coverage: unsynced.length > 0 ? 'both' : 'server' };
 }

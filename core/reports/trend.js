@@ -1,10 +1,7 @@
-import chunk from 'lodash/chunk.js';
-import keyBy from 'lodash/keyBy.js';
 import maxBy from 'lodash/maxBy.js';
-import times from 'lodash/times.js';
 import { sum } from '../money.js';
-import { addDays, DAY_MS } from '../time.js';
 import { periodText } from './cells.js';
+import { spansOf } from './periods.js';
 
 const MAX_BARS = 31;
 
@@ -17,18 +14,16 @@ const heightOf = ({ total }) => Math.max(0, total.toNumber());
 export function trendOf(rows, { base, locale }) {
   if (rows.length < 2) return undefined;
   const [first, last] = [rows[0].date, rows.at(-1).date];
-  const days = times((Date.parse(last) - Date.parse(first)) / DAY_MS + 1, (n) => addDays(first, n));
-  const byDate = keyBy(rows, 'date');
-  const bars = chunk(days, Math.ceil(days.length / MAX_BARS)).map((dates) => ({
-    dates,
-    total: sum(dates, (date) => byDate[date]?.total ?? 0),
-  }));
+  const bars = spansOf({ from: first, to: last }, MAX_BARS).map(({ from, to }) => {
+    const days = rows.filter(({ date }) => from <= date && date <= to);
+    return { from, to, total: sum(days, ({ total }) => total) };
+  });
   const top = maxBy(bars, heightOf);
   return {
     shares: bars.map((bar) => heightOf(bar) && heightOf(bar) / heightOf(top)),
     highest: locale.t('reports.highest', {
       value: locale.money(top.total, base),
-      label: periodText(top.dates[0], top.dates.at(-1), locale),
+      label: periodText(top.from, top.to, locale),
     }),
     first: locale.date(first),
     last: locale.date(last),

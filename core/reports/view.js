@@ -6,17 +6,17 @@ import { reportContext, reportFor } from './fold.js';
 import { totalsRow } from './tallies.js';
 import { trendOf } from './trend.js';
 
-/** The filters in words. Here a query holds the `shift` itself, and not only its id. */
+/** The filters in words: `[place, period]`. Here a query holds the `shift` itself, not its id. */
 export function describeFilters({ from, to, shift, ...query }, { master, locale }) {
   const { t } = locale;
   const say = (field, row = query) => cellText(field, row, { master, locale });
-  return inOneLine([
+  const place = inOneLine([
     say('branchId') || t('reports.allBranches'),
     say('pointId'),
     shift && t('reports.shiftOf', { time: say('openedAt', shift) }),
     say('employeeId'),
-    periodText(from, to, locale),
   ]);
+  return [place, periodText(from, to, locale)];
 }
 
 function notesOn({ coverage, unsettledShifts, next, rows, rowCount }, { base, locale }) {
@@ -66,7 +66,7 @@ export function reportView(query, result, { master, locale }) {
     name: [subject, type, ...new Set([from, to])].join('_'),
     title: t(`reports.titles.${subject}.${type}`),
     company: locale.name(master.get('companies', companyId)),
-    filters: describeFilters(query, context),
+    filters: describeFilters(query, context).join(' · '),
     notes: notesOn(result, context),
     figures: figures.map((field) => ({
       label: t(`reports.fields.${field}`),

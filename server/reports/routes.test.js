@@ -121,6 +121,7 @@ test('the phone gives the server’s report, offline and with shifts still to sy
   );
   const token = await behind.tokenFor('admin');
   const apiOver = (request) => ({ get: (...args) => createApi(request).get(token, ...args) });
+  const inTwoParts = { from: '2026-12-07', to: '2027-01-31' };
   const noNetwork = () => Promise.reject(new Error('no network'));
 
   for (const { subject, type } of EVERY_REPORT) {
@@ -131,7 +132,7 @@ test('the phone gives the server’s report, offline and with shifts still to sy
     ]) {
       const own = await reportOnPhone(
         phone,
-        { subject, type, companyId: 'sa' },
+        { subject, type, companyId: 'sa', ...inTwoParts },
         { api: apiOver(request) },
       );
       assert.deepEqual(JSON.parse(JSON.stringify(own)), { ...whole, coverage });

@@ -20,7 +20,7 @@ export function usePrinter() {
       icon: 'print-outline',
       title: t('print.failed'),
       message: t('print.failedHint'),
-      confirmLabel: t('print.savePdf'),
+      confirmLabel: t('print.pdfInstead'),
     });
     return isWanted && toPdf(document);
   }

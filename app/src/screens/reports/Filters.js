@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Card,
-  Chips,
   DateField,
   Dropdown,
   Icon,
   Inline,
+  Segmented,
   Stack,
   Text,
   Touchable,
@@ -38,8 +38,7 @@ export function FilterFields({ filters, periods, change }) {
 
   return (
     <Stack>
-      <Chips
-        wrap
+      <Segmented
         label={t('reports.period')}
         options={Object.keys(periods).map((value) => ({
           value,
@@ -73,6 +72,7 @@ export function FilterCard(filtering) {
   const locale = useLocale();
   const master = useMaster();
   const [isOpen, setOpen] = useState(false);
+  const [place, period] = describeFilters(filtering.filters, { master, locale });
   return (
     <Card style={[styles.card, isOpen && styles.open]}>
       <Touchable
@@ -83,9 +83,10 @@ export function FilterCard(filtering) {
       >
         <Inline>
           <Icon name="funnel-outline" color={colors.accent} />
-          <Text variant="label" grow>
-            {describeFilters(filtering.filters, { master, locale })}
-          </Text>
+          <Stack gap="none" grow>
+            <Text variant="label">{place}</Text>
+            <Text variant="caption">{period}</Text>
+          </Stack>
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color={colors.muted} />
         </Inline>
       </Touchable>

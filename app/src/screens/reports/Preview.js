@@ -13,6 +13,9 @@ import { useLocale } from '../../hooks';
 import { ReportRows } from './ReportRows';
 import { Trend } from './Trend';
 
+// These have few rows, and every figure in them matters.
+const READ_IN_FULL = ['financial', 'inventory'];
+
 export function Progress({ label, done, total }) {
   return (
     <Stack gap="xs">
@@ -26,7 +29,7 @@ function Note({ text, isWarning }) {
   return isWarning ? <Notice message={text} /> : <Text variant="caption">{text}</Text>;
 }
 
-export function Preview({ view, error, progress, reload }) {
+export function Preview({ type, view, error, progress, reload }) {
   const { t, reason } = useLocale();
   if (error) {
     return (
@@ -71,7 +74,7 @@ export function Preview({ view, error, progress, reload }) {
       <Stack gap="xs">{notes}</Stack>
       {view.trend && <Trend {...view.trend} />}
       {view.tables.map((table) => (
-        <ReportRows key={table.name} {...table} />
+        <ReportRows key={table.name} {...table} startsOpen={READ_IN_FULL.includes(type)} />
       ))}
     </>
   );

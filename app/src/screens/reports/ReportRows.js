@@ -4,52 +4,78 @@ import { toneOf } from '@fuel-station/core/reports/cells.js';
 import partition from 'lodash/partition';
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Divider, Inline, Pill, Stack, Text } from '../../components';
+import {
+  Button,
+  Card,
+  Divider,
+  Grid,
+  Icon,
+  Inline,
+  Pill,
+  Stack,
+  Text,
+  Touchable,
+} from '../../components';
 import { useLocale } from '../../hooks';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, radius, size, space } from '../../styles/theme';
 
 const FIRST_ROWS = 7;
 const MORE_ROWS = 30;
 
-function Detail({ column, row }) {
+function Details({ columns, row }) {
+  const known = columns.filter(({ field }) => !isZero(row[field] ?? 0));
   return (
-    <Inline gap="xs">
-      <Text variant="caption">{column.label}</Text>
-      <Text variant="caption" tone={toneOf(column.field, row) ?? 'neutral'}>
-        {column.textIn(row)}
-      </Text>
-    </Inline>
+    <Grid columns={3} wideColumns={5} gap="sm">
+      {known.map(({ field, label, textIn }) => (
+        <Stack key={field} gap="none">
+          <Text variant="caption" color={colors.text}>
+            {textIn(row)}
+          </Text>
+          <Text variant="caption" tone={toneOf(field, row)}>
+            {label}
+          </Text>
+        </Stack>
+      ))}
+    </Grid>
   );
 }
 
-function ReportRow({ row, rank, share, lead, columns }) {
+function ReportRow({ row, rank, share, lead, columns, startsOpen }) {
+  const [isOpen, setOpen] = useState(startsOpen);
   const [figures, words] = partition(columns, 'isFigure');
   const [name, ...about] = words.map(({ textIn }) => textIn(row));
-  const details = figures.filter((one) => one !== lead && !isZero(row[one.field] ?? 0));
   return (
     <Stack role="group" aria-label={name} gap="xs">
-      <Inline>
-        {rank && <Pill label={rank} tone="neutral" />}
-        <Text variant="label" grow>
-          {name}
-        </Text>
-        <Text variant="strong" tone={toneOf(lead.field, row)}>
-          {lead.textIn(row)}
-        </Text>
-      </Inline>
-      {share > 0 && <View style={[styles.bar, { width: `${100 * share}%` }]} />}
-      {about.length > 0 && <Text variant="caption">{inOneLine(about)}</Text>}
-      <Inline wrap style={styles.details}>
-        {details.map((column) => (
-          <Detail key={column.field} column={column} row={row} />
-        ))}
-      </Inline>
+      <Touchable
+        label={inOneLine([name, ...about, lead.textIn(row)])}
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={styles.head}
+      >
+        <Inline>
+          {rank && <Pill label={rank} tone="neutral" />}
+          <Text variant="label" grow>
+            {name}
+          </Text>
+          <Text variant="strong" tone={toneOf(lead.field, row)}>
+            {lead.textIn(row)}
+          </Text>
+          <Icon
+            name={isOpen ? 'chevron-up' : 'chevron-down'}
+            size={size.iconSmall}
+            color={colors.muted}
+          />
+        </Inline>
+        {about.length > 0 && <Text variant="caption">{inOneLine(about)}</Text>}
+        {share > 0 && <View style={[styles.bar, { width: `${100 * share}%` }]} />}
+      </Touchable>
+      {isOpen && <Details columns={figures.filter((column) => column !== lead)} row={row} />}
     </Stack>
   );
 }
 
-/** A table as a small screen takes it: each row's lead figure, with the others in small print. */
-export function ReportRows({ title, columns, rows, lead, ranked }) {
+/** A table as a small screen takes it: each row's lead figure, which opens to the others. */
+export function ReportRows({ title, columns, rows, lead, ranked, startsOpen }) {
   const { t, number } = useLocale();
   const [shown, setShown] = useState(FIRST_ROWS);
   const leadColumn = columns.find(({ field }) => field === lead);
@@ -63,6 +89,7 @@ export function ReportRows({ title, columns, rows, lead, ranked }) {
             row={row}
             lead={leadColumn}
             columns={columns}
+            startsOpen={startsOpen}
             {...(isRanking && { rank: number(place + 1), share: row[lead] / rows[0][lead] })}
           />
         </Fragment>
@@ -81,6 +108,6 @@ export function ReportRows({ title, columns, rows, lead, ranked }) {
 }
 
 const styles = StyleSheet.create({
+  head: { gap: space.xs, justifyContent: 'center' },
   bar: { backgroundColor: colors.accent, borderRadius: radius.pill, height: space.xs },
-  details: { columnGap: space.md, rowGap: space.none },
 });

@@ -53,7 +53,7 @@ export function ReportsScreen() {
       {switchFor('subject', SUBJECTS)}
       {switchFor('type', REPORT_TYPES)}
       {!isWide && <FilterCard {...filtering} />}
-      <Preview {...report} />
+      <Preview {...report} type={filtering.filters.type} />
     </Screen>
   );
 }
