@@ -17,7 +17,7 @@ const MB = 1_000_000;
 const MAX_LINE_LENGTH = 50 * MB;
 const PIECE_BYTES = 65_536;
 const FORMAT = 'fuel-station-backup';
-const OPENING = new RegExp(`^\\s*\\{"format":"${FORMAT}","schemaVersion":(\\d+),`);
+const VERSION = /"schemaVersion":\s*(\d+)/;
 const CLOSING = /^\],"checksum":"(\w*)"\}$/;
 
 function requireSize(bytes) {
@@ -64,7 +64,7 @@ export async function writeBackup({ head, sheets }, append, pause) {
 
 function checkOpening(text) {
   if (!text.includes(`"${FORMAT}"`)) fail('backupForeign');
-  const [, version] = OPENING.exec(text) ?? fail('backupDamaged');
+  const [, version] = VERSION.exec(text) ?? fail('backupDamaged');
   if (Number(version) > SCHEMA_VERSION) fail('backupNewer');
 }
 
@@ -95,8 +95,8 @@ export async function verifyBackup(file, onProgress) {
   let stated;
   for await (const line of linesOf(file, (fraction) => onProgress((done = fraction)))) {
     if (stated !== undefined) fail('backupDamaged');
-    stated = CLOSING.exec(line)?.[1];
-    if (stated === undefined) await checksum.add(line);
+    if (line.includes('"checksum":')) [, stated] = CLOSING.exec(line) ?? fail('backupDamaged');
+    else await checksum.add(line);
   }
   if (stated === undefined) fail('backupIncomplete');
   if (stated !== checksum.finish()) fail('backupDamaged');

@@ -80,6 +80,7 @@ const REFUSED = [
   ['other JSON', '{"schemaVersion":1,"sheets":[]}', 'backupForeign'],
   ['a newer schema', text.replace('"schemaVersion":1', '"schemaVersion":2'), 'backupNewer'],
   ['a changed figure', text.replace('"23.30"', '"13.30"'), 'backupDamaged'],
+  ['a file saved by a JSON editor', JSON.stringify(JSON.parse(text), null, 2), 'backupDamaged'],
   ['two backups in one file', text + text, 'backupDamaged'],
   ['half a file', text.slice(0, text.length >> 1), 'backupIncomplete'],
   ['another business', forged(text, /"(sa|kw)"/g, '"other-$1"'), 'backupOfOtherBusiness'],

@@ -6,7 +6,8 @@ export default {
   backupOfOtherBusiness:
     'This backup is of another business: it has none of this phone’s companies.',
   backupNewer: 'A newer version of the app made this backup. Update the app, then restore it.',
-  backupDamaged: 'This backup is damaged: its checksum does not match. Use another copy.',
+  backupDamaged:
+    'This backup was damaged or edited: its checksum does not match. Use another copy.',
   backupIncomplete: 'This backup is damaged: its end is missing. Copy the file again.',
   backupInvalid: 'This backup holds a record that is not valid, at "%{field}": %{detail}',
   backupTooLarge: 'A backup cannot be larger than %{limit} MB.',

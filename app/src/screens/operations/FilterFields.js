@@ -5,14 +5,14 @@ import { useLocale } from '../../hooks';
 import { useFilterChoices } from '../../hooks/reports/useReportFilters';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
 
-export function FilterFields({ filters, chosen, isNarrowed, choose, clear }) {
+export function FilterFields({ filters, isNarrowed, choose, clear }) {
   const { t, options, dateTime } = useLocale();
   const names = useShiftNames();
   const { points, shifts, employees } = useFilterChoices(filters);
 
   const field = (name, labelKey) => ({
     label: t(labelKey),
-    value: chosen[name],
+    value: filters[name],
     onChange: (value) => choose(name, value),
   });
   const choice = (name, labelKey) => ({ ...field(name, labelKey), noneLabel: t('common.all') });
@@ -24,8 +24,8 @@ export function FilterFields({ filters, chosen, isNarrowed, choose, clear }) {
   return (
     <Stack>
       <Inline equal>
-        <DateField optional {...field('from', 'common.from')} />
-        <DateField optional {...field('to', 'common.to')} />
+        <DateField {...field('from', 'common.from')} />
+        <DateField {...field('to', 'common.to')} />
       </Inline>
       <Inline equal>
         <Dropdown {...choice('pointId', 'common.point')} options={options(points)} />

@@ -29,9 +29,10 @@ function SearchAndType({ chosen, choose, typed, setTyped }) {
       />
       <Chips
         label={t('operations.type')}
-        options={[{ value: undefined, label: t('common.all') }, ...types]}
-        value={chosen.entity}
-        onChange={(entity) => choose('entity', entity)}
+        multiple
+        options={types}
+        value={[chosen.entity]}
+        onChange={(entities) => choose('entity', entities.at(-1))}
       />
     </>
   );

@@ -12,7 +12,7 @@ export const SUMMARIES = {
       title: number ? code(number) : t('sale.draftOn', { meter: names.meter(meterId) }),
       details: [
         qty && litres(qty),
-        names.product(productId),
+        names.product(productId ?? master.get('meters', meterId)?.productId),
         name(master.get('customers', customerId)),
       ],
       label: [reversesId && t('operations.reversal'), ...kinds],
