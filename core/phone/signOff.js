@@ -2,7 +2,7 @@ import { fail } from '../errors.js';
 import { fixed, sum } from '../money.js';
 import { signOffIdOf } from '../records/ids.js';
 import { isDraft, isOpen, isSold } from '../records/sheet.js';
-import { newRecord, putAndQueue, revisedRecord, timeOn } from './phone.js';
+import { masterOf, newRecord, putAndQueue, revisedRecord, timeOn } from './phone.js';
 import { workOnShift } from './shiftWork.js';
 
 export function ownSignOff(store, sheet) {
@@ -56,6 +56,14 @@ export function noteSelling(phone, work, invoice) {
   } else {
     signOffWith(phone, work, [...sheet.invoices.filter(({ id }) => id !== invoice.id), invoice]);
   }
+}
+
+/** A phone that learns that its shift has ended signs off, unless a draft may still become a sale. */
+export function signOffIfEnded({ store, now }, tx, sheet, shift) {
+  const own = sheet && ownSignOff(store, sheet);
+  if (isOpen(shift) || own?.state !== 'selling' || sheet.invoices.some(isDraft)) return;
+  const phone = { store, now, user: { id: own.authorId } };
+  signOffWith(phone, { tx, sheet, shift, master: masterOf(store) }, sheet.invoices);
 }
 
 export const signOff = (phone, shiftId) =>

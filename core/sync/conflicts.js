@@ -1,8 +1,10 @@
+import find from 'lodash/find.js';
 import pick from 'lodash/pick.js';
 import { putAndQueue, revisedRecord } from '../phone/phone.js';
 import { carryIntoLater } from '../phone/readings.js';
 import { reconcile, sameContent } from '../records/revisions.js';
 import { isRunning, stretchesOf } from '../shifts/meters.js';
+import { isPast } from './dial.js';
 import { replaceCopy } from './merge.js';
 import { needsFix, queueIdOf } from './queue.js';
 
@@ -17,12 +19,25 @@ function decidedTogether(store, sheet, item) {
     .filter((other) => other === item || (other?.theirs && needsFix(other)));
 }
 
+const followerOf = ({ id, closing }, readings) =>
+  find(readings, { previousId: id, opening: closing });
+
 /** The next opening followed the closing that lost, and now has to follow the one that won. */
 async function carryChoice(phone, work, { kept, lost }) {
-  const isFollowed = ({ previousId, opening }) =>
-    previousId === kept.id && opening === kept.closing;
-  if (isRunning(kept) || isRunning(lost) || work.sheet.readings.some(isFollowed)) return;
-  await carryIntoLater(phone, work, lost, kept.closing);
+  const { readings } = work.sheet;
+  if (isRunning(kept) || isRunning(lost)) return;
+  if (!followerOf(kept, readings)) {
+    await carryIntoLater(phone, work, lost, kept.closing);
+    return;
+  }
+  // Both phones handed the meter over. The server refuses an overlap of the two lines, not a gap.
+  const line = new Set([kept]);
+  for (const reading of line) line.add(followerOf(reading, readings) ?? reading);
+  const end = [...line].at(-1);
+  const stray = followerOf(lost, readings);
+  if (!stray || isRunning(end) || !isPast(stray.opening, end.closing, stray)) return;
+  const changes = { opening: end.closing, previousId: end.id };
+  putAndQueue(phone, work.tx, 'readings', revisedRecord(phone, stray, changes));
 }
 
 const choosing = (choose) => async (phone, work, item) => {
@@ -43,7 +58,7 @@ export const keepMine = choosing((phone, tx, { entity, theirs }, mine) => {
 });
 
 export const keepTheirs = choosing((phone, tx, { id, entity, theirs }, mine) => {
-  replaceCopy(tx, entity, mine, theirs);
+  replaceCopy({ store: phone.store, tx }, entity, theirs);
   tx.dequeue(id);
   return { kept: theirs, lost: mine };
 });

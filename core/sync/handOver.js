@@ -1,10 +1,14 @@
 import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
+import pick from 'lodash/pick.js';
+import some from 'lodash/some.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { fail } from '../errors.js';
 import { fixed, sum } from '../money.js';
+import { nextOpenings } from '../phone/openShift.js';
 import { masterOf } from '../phone/phone.js';
+import { signOffIfEnded } from '../phone/signOff.js';
 import { ENTITIES, parseRecord, shiftIdOf } from '../records/index.js';
 import { isSold } from '../records/sheet.js';
 import { dutyToWrite, requireDuty } from '../roles.js';
@@ -48,8 +52,14 @@ function readFile(bytes) {
   return isOneShift ? ordered : fail('notOneShift');
 }
 
-// A file proves no role, so this phone uploads only what any cashier might have written.
-const isUnproven = ({ entity, record }) => dutyToWrite(entity, record) !== 'sell';
+/** A file proves no role, so this phone uploads only what any cashier might have written. */
+async function markUnproven(store, shift, entries) {
+  const prefilled = await nextOpenings(store, shift.pointId);
+  const isCashiers = ({ entity, record }) =>
+    dutyToWrite(entity, record) === 'sell' &&
+    (entity !== 'readings' || some(prefilled, pick(record, 'meterId', 'opening')));
+  return entries.map((entry) => ({ ...entry, unproven: isTaken(entry) && !isCashiers(entry) }));
+}
 
 function salesIn(entries, { decimals }) {
   const sold = entries.filter(({ entity, record }) => entity === 'invoices' && isSold(record));
@@ -67,30 +77,32 @@ function salesIn(entries, { decimals }) {
 export async function previewHandOver({ store, user }, bytes) {
   const inFile = readFile(bytes);
   requireDuty(user, 'sell', inFile[0].record.branchId);
-  const { shift, entries } = await reviewEntries(store, inFile);
-  const taken = entries.filter(isTaken);
-  const unproven = taken.filter(isUnproven).length;
+  const { shift, entries: reviewed } = await reviewEntries(store, inFile);
+  const entries = await markUnproven(store, shift, reviewed);
+  const unproven = entries.filter((entry) => entry.unproven).length;
   const counts = { ...NO_CHANGES, ...countBy(entries, 'change'), unproven };
-  const sales = salesIn(taken, masterOf(store).baseCurrencyOf(shift.branchId));
+  const sales = salesIn(entries.filter(isTaken), masterOf(store).baseCurrencyOf(shift.branchId));
   return { shift, counts, sales, entries };
 }
 
-function itemFor({ store, user }, { entity, record }) {
+function itemFor({ store, user }, { entity, record, unproven }) {
   const item = relayedItemFor(entity, record, user);
-  if (!isUnproven({ entity, record })) return item;
+  if (!unproven) return item;
   const earlier = store.queueItem(queueIdOf(entity, record.id));
   const theirs = earlier ? earlier.theirs : store.get(entity, record.id);
   const waiting = withStatus(item, 'waiting', 'awaitingOwnPhone');
-  return { ...waiting, unproven: true, ...(theirs && { theirs }) };
+  return { ...waiting, unproven, ...(theirs && { theirs }) };
 }
 
 /** Stores and queues what the preview showed, in one write. Taking a file again changes nothing. */
 export const takeHandOver = (phone, bytes) =>
   phone.store.commit(async (tx) => {
     const preview = await previewHandOver(phone, bytes);
-    for (const { entity, record } of preview.entries.filter(isTaken)) {
-      replaceCopy(tx, entity, phone.store.get(entity, record.id), record);
-      tx.enqueue(itemFor(phone, { entity, record }));
+    for (const entry of preview.entries.filter(isTaken)) {
+      replaceCopy({ store: phone.store, tx }, entry.entity, entry.record);
+      tx.enqueue(itemFor(phone, entry));
     }
+    const [{ record: shift }] = preview.entries;
+    signOffIfEnded(phone, tx, phone.store.sheet(shift.id), shift);
     return preview;
   });

@@ -97,6 +97,17 @@ test('a sale with a wrong figure or a used number is left out, and the rest is t
   assert.deepEqual(supervisor.store.sheet(shift.id).invoices, [invoice]);
 });
 
+test('an opening that is not the prefilled one is not uploaded from a file', async () => {
+  const { cashier, shift } = await cashiersFile();
+  const [reading] = cashier.store.sheet(shift.id).readings;
+  const bytes = fileOf(['shifts', shift], ['readings', { ...reading, opening: '1100.000' }]);
+  const { entries } = await takeHandOver(await createTestPhone(), bytes);
+  assert.deepEqual(
+    entries.map(({ unproven }) => unproven),
+    [false, true],
+  );
+});
+
 test('a file is one shift, for someone who sells in its branch', async () => {
   const { supervisor, shift, invoice, bytes } = await cashiersFile();
   const refusals = [

@@ -61,7 +61,7 @@ export function senderOf(store, item, sessions) {
     ({ user }) => mayEnterBranch(user, shift.branchId) && mayWrite(user, item.entity, record),
   );
   return (
-    able.find(({ user }) => user.id === item.authorId) ??
+    able.find(({ user }) => user.id === item.authorId || item.unproven) ??
     able.find(({ user }) => may(user, 'supervise'))
   );
 }

@@ -35,6 +35,22 @@ function trimmedBy(other, reading, shift) {
   return runsOn ? { opening: other.closing, previousId: other.id } : undefined;
 }
 
+/**
+ * The changes that leave a reading with no litres, if it has to stay: the server keeps all that it
+ * has taken, and without a shift's first reading its sales from that meter would show no gap.
+ */
+function emptied(reading, other, stored) {
+  const at = (value, previousId) => ({
+    opening: value,
+    closing: value,
+    closedAt: reading.closedAt ?? reading.recordedAt,
+    previousId,
+  });
+  if (stored) return at(stored.opening, stored.previousId);
+  if (reading.startedBy !== 'shift') return undefined;
+  return isRunning(other) ? at(other.opening, other.previousId) : at(other.closing, other.id);
+}
+
 /** For a reading refused because another claims some of its litres: it gives those up. */
 export async function trimReading(phone, work, item) {
   const { shiftId, readingId } = item.lastError.params;
@@ -44,12 +60,8 @@ export async function trimReading(phone, work, item) {
     phone.store.queueItem(queueIdOf('readings', readingId))?.theirs ??
     phone.store.get('readings', readingId) ??
     fail('recordNotOnPhone');
-  const trimmed = trimmedBy(other, reading, work.shift);
-  if (!trimmed && !item.theirs) return discard(phone, work, item);
-
-  // The server keeps every reading that it has taken, so this one stays, with no litres.
-  const { opening } = item.theirs ?? {};
-  const changes = trimmed ?? { opening, closing: opening, closedAt: reading.recordedAt };
+  const changes = trimmedBy(other, reading, work.shift) ?? emptied(reading, other, item.theirs);
+  if (!changes) return discard(phone, work, item);
   if (!holdsTest({ ...reading, ...changes }, reading.testQty ?? 0)) changes.testQty = undefined;
   return putAndQueue(phone, work.tx, 'readings', revisedRecord(phone, reading, changes));
 }

@@ -1,13 +1,14 @@
 import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 import union from 'lodash/union.js';
+import { signOffIfEnded } from '../phone/signOff.js';
 import { shiftIdOf } from '../records/index.js';
 import { mayEnterBranch } from '../roles.js';
 import { timestamp } from '../time.js';
 import { entriesOf, fingerprintOf } from './entries.js';
 import { coverCredit, scopeOf } from './masterData.js';
 import { lostItemFor, takeServerCopy } from './merge.js';
-import { queueIdOf } from './queue.js';
+import { needsFix, pendingAgain, queueIdOf } from './queue.js';
 
 // For each set of branches the phone keeps `{ after, toCompare }`: its place in the server's feed,
 // and the shifts that it has yet to compare whole with the server's.
@@ -29,11 +30,16 @@ export const startOver = (store) =>
     tx.set('syncPlaces', undefined);
     tx.set('syncSeen', undefined);
     tx.set('syncMasterCursors', undefined);
+    // What the server refused, and the copies that it showed, rested on records that may be gone.
+    const judged = store.queue().filter((item) => needsFix(item) || item.theirs);
+    for (const { theirs, ...item } of judged) tx.enqueue(pendingAgain(item));
   });
 
 async function takeEntries(merging, shiftId, entries) {
-  await merging.store.loadSheet(shiftId);
+  const sheet = await merging.store.loadSheet(shiftId);
   for (const entry of entries) takeServerCopy(merging, entry);
+  const shift = entries.find(({ entity }) => entity === 'shifts')?.record;
+  if (shift) signOffIfEnded(merging, merging.tx, sheet, shift);
 }
 
 async function queueLost({ store, tx, user }, shiftId, serverEntries) {
@@ -63,7 +69,7 @@ async function compareShifts(link, session, caller, place) {
 
   const toCompare = difference(place.toCompare, difference(asked, postponed));
   await store.commit(async (tx) => {
-    const merging = { store, tx, user };
+    const merging = { ...link, tx, user };
     for (const sheet of sheets) {
       const entries = entriesOf(sheet);
       await queueLost(merging, sheet.shift.id, entries);
@@ -74,6 +80,10 @@ async function compareShifts(link, session, caller, place) {
   });
   return { entries: arrived, more: true };
 }
+
+// A fix needs the shift that its refusal names, however old that is.
+const namedInRefusals = (store) =>
+  store.queue().flatMap((item) => (needsFix(item) && item.lastError.params.shiftId) || []);
 
 async function followFeed(link, session, caller, after) {
   const { store, api, now } = link;
@@ -90,9 +100,11 @@ async function followFeed(link, session, caller, after) {
     // A few records of a shift would give wrong totals, so an unknown shift is taken whole.
     const unknown = difference(Object.keys(byShift), heldIds);
     const known = difference(Object.keys(byShift), unknown);
-    for (const id of known) await takeEntries({ store, tx, user }, id, byShift[id]);
+    for (const id of known) await takeEntries({ ...link, tx, user }, id, byShift[id]);
 
-    const toCompare = after ? unknown : union(shiftIds, heldIds);
+    const toCompare = after
+      ? union(unknown, difference(namedInRefusals(store), heldIds))
+      : union(shiftIds, heldIds);
     keepPlace(link, tx, user, { after: position, toCompare }, cursor);
     return { entries, more: more || toCompare.length > 0 };
   });

@@ -53,7 +53,7 @@ function settle({ store, now }, tx, { id, record, asOpening }, result) {
     tx.enqueue(declined(item, isAccepted(result) ? ONLY_OPENED : result, now()));
     return;
   }
-  if (result.record) replaceCopy(tx, item.entity, current, result.record);
+  if (result.record) replaceCopy({ store, tx }, item.entity, result.record);
   tx.dequeue(id);
 }
 

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { reverseInvoice } from '#core/phone/corrections.js';
-import { handOverMeters } from '#core/phone/stretches.js';
 import { settle } from '#core/settlement/testing/counts.js';
 import { applyFix, fixesFor } from '#core/sync/fixes.js';
 import { needsFix } from '#core/sync/queue.js';
-import { closeAt, closingsAt, openAt, runningIn, sell } from '#core/testing/phone.js';
+import { closeAt, openAt, sell } from '#core/testing/phone.js';
 import { users } from '#core/testing/station.js';
-import { openForecourt } from './testing/forecourt.js';
+import { handOverAt, openForecourt } from './testing/forecourt.js';
 
 /** Two supervisors each do `work(phone, shift, own)` out of touch. `mine` reaches the server last. */
 async function bothOffline(t, [ofTheirs, ofMine], work, before = () => {}) {
@@ -69,16 +68,19 @@ test('keeping theirs moves the opening that followed mine', async (t) => {
 
 for (const [fix, at] of Object.entries({ keepMine: '1060.000', keepTheirs: '1050.000' })) {
   test(`${fix} decides both ends of a disputed handover`, async (t) => {
-    const { choose } = await bothOffline(t, ['1050', '1060'], (phone, shift, closing) =>
-      handOverMeters(phone, shift.id, {
-        readingIds: runningIn(phone, shift).map(({ id }) => id),
-        employeeId: 'e2',
-        closings: closingsAt(phone, shift, closing),
-      }),
-    );
+    const { choose } = await bothOffline(t, ['1050', '1060'], handOverAt);
     assert.deepEqual(spans(await choose(fix)), [`1000.000–${at}`, `${at}–`]);
   });
 }
+
+test('a handover that lost to a closing keeps only the litres beyond that closing', async (t) => {
+  const { mine, choose } = await bothOffline(t, [false, true], async (phone, shift, handsOver) => {
+    if (handsOver) await handOverAt(phone, shift, '1050');
+    await closeAt(phone, shift, handsOver ? '1120' : '1100');
+  });
+  await mine.fix('trimReading');
+  assert.deepEqual(spans(await choose('keepTheirs')), ['1000.000–1100.000', '1100.000–1120.000']);
+});
 
 test('of two counts of one employee, the one kept becomes a revision', async (t) => {
   const { choose } = await bothOffline(

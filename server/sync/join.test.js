@@ -3,11 +3,10 @@ import { test } from 'node:test';
 import { addTestLitres, correctReading } from '#core/phone/readings.js';
 import { saveDraft } from '#core/phone/sales.js';
 import { keptCount } from '#core/phone/settle.js';
-import { handOverMeters } from '#core/phone/stretches.js';
 import { move, settle, viewOf } from '#core/settlement/testing/counts.js';
 import { fingerprintOf } from '#core/sync/entries.js';
-import { closeAt, closingsAt, openAt, runningIn, saleForm, sell } from '#core/testing/phone.js';
-import { openForecourt } from './testing/forecourt.js';
+import { closeAt, openAt, runningIn, saleForm, sell } from '#core/testing/phone.js';
+import { handOverAt, openForecourt } from './testing/forecourt.js';
 
 /** Phone `a` is online and opens for e1. Phone `b` is offline and opens the same point for e2. */
 async function twoPhones(t) {
@@ -70,9 +69,7 @@ test('the second’s handover and closing become the first’s', async (t) => {
   const { a, b, later, open, join } = await twoPhones(t);
   await open(a);
   const second = await open(b);
-  const readingIds = runningIn(b, second).map(({ id }) => id);
-  const closings = closingsAt(b, second, '1050');
-  await later(handOverMeters(b, second.id, { readingIds, employeeId: 'e3', closings }));
+  await later(handOverAt(b, second, '1050'));
   await later(closeAt(b, second, '1120'));
   assert.deepEqual(await join(), [['closing', 'e1 1000–1050', 'e3 1050–1120', 2]]);
 });

@@ -120,7 +120,8 @@ export function planLitres(second, hosts) {
   if (!isOpen(last.shift)) {
     const { closedAt } = last.shift;
     const ranOn = shift.openedAt >= closedAt || (isOpen(shift) && soldAfter(second, closedAt));
-    return ranOn ? planSequel(meters) : planOverlap(meters);
+    const isRead = meters.every(({ tip }) => !tip || !isRunning(tip));
+    return ranOn && isRead ? planSequel(meters) : planOverlap(meters);
   }
   if (isOpen(shift)) return planOverlap(meters);
 

@@ -1,4 +1,5 @@
 import { fixed, litres, sum } from '#core/money.js';
+import { handOverMeters } from '#core/phone/stretches.js';
 import { isSold } from '#core/records/sheet.js';
 import { isRunning, meteredQty } from '#core/shifts/meters.js';
 import { openStore } from '#core/store/store.js';
@@ -7,7 +8,7 @@ import { createSyncEngine } from '#core/sync/engine.js';
 import { applyFix, fixesFor } from '#core/sync/fixes.js';
 import { exportShift, takeHandOver } from '#core/sync/handOver.js';
 import { createClock } from '#core/sync/testing/clock.js';
-import { createTestPhone } from '#core/testing/phone.js';
+import { closingsAt, createTestPhone, runningIn } from '#core/testing/phone.js';
 import { users } from '#core/testing/station.js';
 import { commit } from '../../db/commit.js';
 import { currentMaster } from '../../master/current.js';
@@ -22,6 +23,13 @@ export const isPush = ({ method, path }) => method === 'PUT' || path === '/sync/
 /** A line on which pushes meet `fault`, and all else goes through. */
 export const onPush = (fault) => (call, forward) =>
   isPush(call) ? fault(call, forward) : forward();
+
+export const handOverAt = (phone, shift, closing) =>
+  handOverMeters(phone, shift.id, {
+    readingIds: runningIn(phone, shift).map(({ id }) => id),
+    employeeId: 'e3',
+    closings: closingsAt(phone, shift, closing),
+  });
 
 async function addPhone(forecourt, username, { code, mode = 'perInvoice' }) {
   const { clock } = forecourt;
