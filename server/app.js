@@ -11,6 +11,7 @@ import deviceRoutes from './devices/routes.js';
 import { sendError } from './http/errors.js';
 import { logRequests } from './http/logging.js';
 import { publishOpenApi } from './http/openApi.js';
+import { takeTurns } from './http/turns.js';
 import webApp from './http/webApp.js';
 import masterRoutes from './master/routes.js';
 import recordRoutes from './records/routes.js';
@@ -73,6 +74,7 @@ export function buildServer({ db, now = Date.now, webDir, allowedOrigins = [], .
 
   logRequests(app);
   guardRoutes(app);
+  takeTurns(app);
   app.addHook('preHandler', refuseLostHistory);
   publishOpenApi(app);
   for (const routes of ROUTES) app.register(routes);

@@ -3,7 +3,7 @@ import { linesToPost } from '#core/journal/lines.js';
 import { sum } from '#core/money.js';
 import { withCreditSales } from '../master/balances.js';
 import { putMasterRows } from '../master/rows.js';
-import { insertAll, lastPosition, whereAmong } from '../records/table.js';
+import { insertAll, lastPosition } from '../records/table.js';
 import { postingDate } from './dates.js';
 import { duesOf } from './dues.js';
 

@@ -46,7 +46,7 @@ export async function startingShiftIds(db, { branchIds, now }) {
     const shifts = here.where('entity', '=', 'shifts');
     const lastReadingIds = master.list('meters', { pointId }).map((meter) => meter.lastReadingId);
     found.push(
-      await here.where('liveState', 'in', ['open', 'closing']).execute(),
+      await here.where('landmark', 'in', ['open', 'closing']).execute(),
       await shifts.where('businessDate', '>=', addDays(today, -RECENT_DAYS)).execute(),
       await shifts.orderBy('businessDate', 'desc').orderBy('at', 'desc').limit(1).execute(),
       // The last by the meters is another shift where a phone's clock was wrong.

@@ -2,19 +2,20 @@ import { addDays } from '#core/time.js';
 import { whereAmong } from './table.js';
 
 const NEARBY_DAYS = 2;
+const NEW_OPENINGS = 10;
 
 const first = (query, direction = 'asc') =>
   query.orderBy('businessDate', direction).orderBy('at', direction).limit(1);
 
-function byDate(here, { openedAt, previousShiftId }) {
+function byDate(here, { openedAt, openings, previousShiftId }) {
   const shifts = here.where('entity', '=', 'shifts');
   const [from, to] = [addDays(openedAt, -NEARBY_DAYS), addDays(openedAt, NEARBY_DAYS)];
   return [
     shifts.where('businessDate', '>=', from).where('businessDate', '<=', to),
     first(shifts.where('businessDate', '<', from), 'desc'),
     first(shifts.where('businessDate', '>', to)),
-    // A shift that names none before it takes itself for the point's first.
-    ...(previousShiftId ? [] : [first(shifts)]),
+    // A phone's shift that names none before it takes itself for the point's first.
+    ...(openings && !previousShiftId ? [first(shifts)] : []),
   ];
 }
 
@@ -45,7 +46,8 @@ export async function neighbourShiftIds(trx, { master, desk }, shift, readings) 
     await whereAmong(records, 'followsId', [...links, shift.id, ...readings.map(({ id }) => id)]),
   ];
   const queries = [
-    here.where('liveState', '=', 'open'),
+    here.where('landmark', '=', 'open'),
+    here.where('landmark', '=', 'newOpening').orderBy('at', 'desc').limit(NEW_OPENINGS),
     ...byDate(here, shift),
     ...correctedClosings.map((closing) => byOpening(here, shift, closing)),
   ];

@@ -10,6 +10,12 @@ export const numberKeyOf = (number) => number.toWellFormed().toUpperCase();
 
 export const recordIn = (row) => JSON.parse(row.body);
 
+/** The few records that matter however old they are: unclosed shifts, and where a meter began anew. */
+function landmarkOf(entity, { state, startedBy, openingReason }) {
+  if (entity === 'shifts' && state !== 'closed') return state;
+  return startedBy === 'replacement' || openingReason ? 'newOpening' : null;
+}
+
 /** A record is stored whole, as JSON. The other columns are there to find it by. */
 export const rowOf = ({ entity, record, digests, number }, shift, position) => ({
   id: record.id,
@@ -24,12 +30,12 @@ export const rowOf = ({ entity, record, digests, number }, shift, position) => (
   customerId: record.customerId ?? null,
   number: number ?? null,
   followsId: record.previousId ?? record.previousShiftId ?? null,
-  liveState: entity === 'shifts' && record.state !== 'closed' ? record.state : null,
+  landmark: landmarkOf(entity, record),
   digests: digests.join(' ') || null,
   body: JSON.stringify(record),
 });
 
-const CHANGEABLE = ['position', 'at', 'employeeId', 'followsId', 'liveState', 'digests', 'body'];
+const CHANGEABLE = ['position', 'at', 'employeeId', 'followsId', 'landmark', 'digests', 'body'];
 
 /** Inserts rows in bulk. `finish` adds any further clauses to each statement. */
 export async function insertAll(trx, table, rows, finish = (insert) => insert) {

@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 const required = (column) => column.notNull();
 
 export async function up(db) {
@@ -17,7 +15,7 @@ export async function up(db) {
     .addColumn('customerId', 'text')
     .addColumn('number', 'text')
     .addColumn('followsId', 'text')
-    .addColumn('liveState', 'text')
+    .addColumn('landmark', 'text')
     .addColumn('digests', 'text')
     .addColumn('body', 'text', required)
     .execute();
@@ -34,7 +32,7 @@ export async function up(db) {
     whereSet('recordsByCustomer', ['customerId', ...inTime]),
     whereSet('recordsByNumber', ['number']).unique(),
     whereSet('recordsByFollowed', ['followsId']),
-    index('liveShifts', ['liveState', 'pointId']).where(sql.ref('liveState'), 'is not', null),
+    whereSet('recordsByLandmark', ['landmark', 'pointId', 'at']),
   ];
   for (const each of indexes) await each.execute();
 

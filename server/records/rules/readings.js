@@ -42,7 +42,8 @@ function requirePrefilled(reading, stretches, meter) {
 function requireOwnLitres(reading, stretches) {
   const other = overlapWith(reading, stretches);
   if (!other) return;
-  awaitPreviousClosing(reading, stretches);
+  // A reading that is not here may have gone in a join, and would be awaited for ever.
+  if (previousOf(reading, stretches)) awaitPreviousClosing(reading, stretches);
   const { id: readingId, shiftId, opening } = other;
   fail('readingsOverlap', { readingId, shiftId, opening: plain(opening) });
 }
@@ -75,10 +76,10 @@ export function admitReading(merged, context) {
   const moved = [reading, ...carryForward(reading, stored?.closing, asSent, context)];
   const stretches = stretchesWith(...moved);
 
-  if (!may(user, 'supervise')) requirePrefilled(reading, stretches, meter);
   if (reading.opening !== stored?.opening || reading.closing !== stored.closing) {
     requireOwnLitres(reading, stretches);
   }
+  if (!may(user, 'supervise')) requirePrefilled(reading, stretches, meter);
 
   const reflag = (one) => withFlags(one, stretches, context);
   const next = stretches[stretches.indexOf(moved.at(-1)) + 1];

@@ -78,6 +78,26 @@ test('a meter may roll over, come round again, or be replaced between shifts', a
   assert.equal((await masterRow('meters', 'm1')).lastReading, '1100.000');
 });
 
+test('a link that leads nowhere hides no overlap, and an old replacement is not forgotten', async (t) => {
+  const { readingAt, send, store } = await withMeter(t);
+  const old = await store('readings', await readingAt(8, 1000, 1120, { previousId: randomUUID() }));
+  assert.equal(
+    await send('readings', await readingAt(0, 900, 1100, { previousId: randomUUID() })),
+    OVERLAP,
+  );
+
+  const weeks = [
+    [1120, 1200],
+    [0, 500, { startedBy: 'replacement' }],
+    [500, 900],
+    [900, 1150],
+  ];
+  for (const [week, reading] of weeks.entries()) {
+    await store('readings', await readingAt((week + 1) * 168, ...reading));
+  }
+  await store('readings', { ...old, closing: 1130, revision: 2 });
+});
+
 test('a break is flagged until the missing stretch arrives, and the meter keeps its last closing', async (t) => {
   const { readingAt, store, stored, as } = await withMeter(t);
   const flags = async () => (await stored()).map((reading) => reading.flags?.join());

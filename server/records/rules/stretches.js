@@ -36,13 +36,11 @@ function isNewMeter({ startedBy, opening, openingReason }, earlier) {
   return openingReason && !earlier.some((one) => one.closing === opening || holds(one, opening));
 }
 
-/** The unbroken stretches around a reading that are known to be of the same physical meter. */
+/** The stretches around a reading that are of the same physical meter. */
 function runAround(reading, stretches) {
-  const ids = new Set(stretches.map(({ id }) => id));
-  const followsUnseen = (one) => one !== reading && one.previousId && !ids.has(one.previousId);
   let run = [];
   for (const stretch of stretches) {
-    if (followsUnseen(stretch) || isNewMeter(stretch, run)) {
+    if (isNewMeter(stretch, run)) {
       if (run.includes(reading)) break;
       run = [];
     }
