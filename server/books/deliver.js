@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import { DAY_MS } from '#core/time.js';
-import { commit } from '../db/commit.js';
+import { commit, currentCursor, isKnownCursor, readTogether } from '../db/commit.js';
 import { currentMaster } from '../master/current.js';
 import { outgoing } from './entries.js';
 import { entriesWhere } from './journal.js';
@@ -18,7 +19,8 @@ async function planAdditions({ db, link, books, now }, due) {
   const dueBySource = groupBy(due, 'source');
   const sources = Object.keys(dueBySource);
   const inBooks = await books.postedFor(sources);
-  const stored = groupBy(await entriesWhere(db, link.companyId, 'source', sources), 'source');
+  const shiftId = due.map((entry) => entry.shiftId);
+  const stored = groupBy(await entriesWhere(db, { shiftId, source: sources }), 'source');
   const master = await currentMaster(db);
 
   return Object.entries(dueBySource).map(([source, waiting]) => {
@@ -57,20 +59,19 @@ async function postAll(books, additions) {
 export async function deliverNext(work) {
   const { db, books, now } = work;
   const { companyId } = work.link;
-  const due = await dueEntries(db, companyId, now(), ENTRIES_PER_CALL);
+  const [due, cursor] = await readTogether(db, async (trx) => [
+    await dueEntries(trx, companyId, now(), ENTRIES_PER_CALL),
+    await currentCursor(trx),
+  ]);
   if (due.length === 0) return false;
 
-  const additions = await planAdditions(work, due);
-  const problems = new Map([
-    ...additions
-      .filter(({ entries }) => !entries)
-      .map(({ source }) => [source, { code: 'booksAhead' }]),
-    ...(await postAll(
-      books,
-      additions.filter(({ entries }) => entries?.length > 0),
-    )),
-  ]);
+  const [additions, ahead] = partition(await planAdditions(work, due), 'entries');
+  const toPost = additions.filter(({ entries }) => entries.length > 0);
+  const problems = new Map(await postAll(books, toPost));
+  for (const { source } of ahead) problems.set(source, { code: 'booksAhead' });
   await commit(db, async (trx) => {
+    // If the database was restored meanwhile, these positions will be other entries'.
+    if (!(await isKnownCursor(trx, cursor))) return;
     for (const entry of due) {
       const problem = problems.get(entry.source);
       if (problem) await setAside(trx, { ...entry, companyId }, problem, now());

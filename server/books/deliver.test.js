@@ -1,11 +1,16 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { join } from 'node:path';
 import { test } from 'node:test';
+import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 import { fail } from '#core/errors.js';
 import { master } from '#core/testing/station.js';
+import { backUp } from '../backup/backUp.js';
+import { restore } from '../backup/restore.js';
 import { commit } from '../db/commit.js';
 import { putMasterRows } from '../master/rows.js';
+import { newDatabasePlace } from '../testing/database.js';
 import { startTestServer } from '../testing/server.js';
 import { connect } from './connect.js';
 import { startBooksLink } from './link.js';
@@ -85,6 +90,38 @@ test('an account code that is changed applies to all that has not left, and repo
   const balances = await books.trialBalance();
   assert.deepEqual(pick(balances, [1010, 1015, 1030, 1035]), { 1010: '335', 1035: '46.6' });
   assert.equal((await server.status()).waiting, 0);
+});
+
+test('a restore while entries are on their way makes the link skip no later one', async (t) => {
+  const books = createStandInBooks();
+  const server = await startLinkedServer(t, books);
+  const { dataDir, remove } = await newDatabasePlace();
+  t.after(remove);
+  const file = join(dataDir, 'backup.gz');
+  await backUp(server.db, file, server.now());
+  const { sales, late } = await morning();
+  await send(server, sales);
+  t.mock.method(books, 'vet', () => restore(server.db, file, server.now()), { times: 1 });
+  await server.deliver();
+
+  const [invoices, opening] = partition(sales, { entity: 'invoices' });
+  await send(server, opening, ...late, invoices);
+  await server.catchUp();
+  await assertEachEntryOnce(server, books);
+});
+
+test('a recheck gives restored books what they lost, and nothing else', async (t) => {
+  const { sales, settlement } = await morning();
+  const [books, restoredBooks] = [createStandInBooks(), createStandInBooks()];
+  const server = await startLinkedServer(t, books);
+  await send(server, sales, settlement);
+  await (await startLinkedServer(t, restoredBooks, server.copy())).catchUp();
+  await sendMorning(server);
+  await server.catchUp();
+
+  const unaware = await startLinkedServer(t, restoredBooks, server.copy());
+  await unaware.catchUp({ recheck: true });
+  await assertEachEntryOnce(unaware, restoredBooks);
 });
 
 test('after a new link, books get only what has not left, whether or not they are the same', async (t) => {

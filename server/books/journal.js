@@ -27,9 +27,16 @@ export const journalOf = (db, { companyId, branchIds, from, to }) =>
     .$if(from, (query) => query.where('date', '>=', from))
     .$if(to, (query) => query.where('date', '<=', to));
 
-export async function entriesWhere(db, companyId, column, values) {
-  const rows = journalOf(db, { companyId }).select(COLUMNS).where(column, 'in', values);
-  return (await rows.orderBy('position').execute()).map(entryFrom);
+/** The entries whose columns are each among the values given for them. */
+export async function entriesWhere(db, valuesByColumn) {
+  const conditions = Object.entries(valuesByColumn);
+  const rows = await db
+    .selectFrom('journalEntries')
+    .select(COLUMNS)
+    .where((eb) => eb.and(conditions.map(([column, values]) => eb(column, 'in', values))))
+    .orderBy('position')
+    .execute();
+  return rows.map(entryFrom);
 }
 
 /**

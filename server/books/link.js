@@ -4,7 +4,7 @@ import { fail, StationError } from '#core/errors.js';
 import { commit } from '../db/commit.js';
 import { deliverNext } from './deliver.js';
 import { changeLink, linkOf, listLinks } from './links.js';
-import { dueEntries, retryAtOnce } from './outbox.js';
+import { dueEntries, retryAtOnce, rewindTo } from './outbox.js';
 import { refreshMaster } from './refresh.js';
 import { SYSTEMS } from './systems.js';
 import { takeTurn } from './turns.js';
@@ -36,11 +36,15 @@ function workOn({ db, now, systems = SYSTEMS, signal }, link, task) {
   });
 }
 
-/** Sends all that waits, refused entries too, and takes the master data. */
-export async function catchUp(server, companyId) {
+/**
+ * Sends all that waits, refused entries too, and takes the master data.
+ * `recheck` goes through everything since the link was made, for books that have lost entries.
+ */
+export async function catchUp(server, companyId, { recheck = false } = {}) {
   const link = (await linkOf(server.db, companyId)) ?? fail('booksNotLinked');
   async function task(work) {
     await commit(work.db, (trx) => retryAtOnce(trx, companyId));
+    if (recheck) await commit(work.db, (trx) => rewindTo(trx, companyId, link.startsAfter));
     while (await deliverNext(work));
     await refreshMaster(work);
   }

@@ -36,6 +36,9 @@ const companyIdOf = (master, row) =>
 function rowFrom(table, values, { master, company }) {
   const { data, error } = MASTER_SCHEMAS[table].safeParse(withoutBlanks(values));
   if (error) return { detail: `${error.issues[0].path.join('.')}: ${error.issues[0].message}` };
+  // Records on their way from the phones are checked against the places that they were made with.
+  const { decimals } = master.get(table, data.id) ?? data;
+  if (data.decimals !== decimals) return { detail: `decimals: the station counts ${decimals}` };
   if (companyIdOf(master, data) === company.id) return { row: data };
   return { detail: `branchId: ${company.id} has no branch "${data.branchId}"` };
 }

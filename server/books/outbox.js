@@ -9,8 +9,11 @@ import { entriesWhere, journalOf, journalPages } from './journal.js';
 const MIN_RETRY_MS = 30_000;
 const MAX_RETRY_MS = 30 * 60_000;
 
-const setAsideOf = (db, companyId) =>
-  db.selectFrom('booksSetAside').where('companyId', '=', companyId);
+export const setAsideEntries = (db, companyId) =>
+  db
+    .selectFrom('booksSetAside')
+    .innerJoin('journalEntries', 'journalEntries.position', 'booksSetAside.position')
+    .where('booksSetAside.companyId', '=', companyId);
 
 export async function progressOf(db, companyId) {
   const rows = db.selectFrom('booksProgress').select('position').where('companyId', '=', companyId);
@@ -26,11 +29,14 @@ export async function advanceTo(trx, companyId, position) {
     .execute();
 }
 
+export const rewindTo = (trx, companyId, position) =>
+  trx.updateTable('booksProgress').set({ position }).where('companyId', '=', companyId).execute();
+
 /** Which entries have not left, as `waitingPages` takes them. Read it in one transaction. */
 export async function waitingIn(trx, companyId) {
-  const setAside = await setAsideOf(trx, companyId)
-    .select('position')
-    .orderBy('position')
+  const setAside = await setAsideEntries(trx, companyId)
+    .select('booksSetAside.position')
+    .orderBy('booksSetAside.position')
     .execute();
   return {
     companyId,
@@ -42,24 +48,21 @@ export async function waitingIn(trx, companyId) {
 
 export async function* waitingPages(db, { setAside, ...range }) {
   for (const positions of chunk(setAside, 500)) {
-    yield await entriesWhere(db, range.companyId, 'position', positions);
+    yield await entriesWhere(db, { position: positions });
   }
   yield* journalPages(db, range);
 }
 
-/** `{ position, source, sinceMs? }` of the entries due for another try, then of the next new ones. */
+/** The entries that are due for another try, with their `sinceMs`, then the next new ones. */
 export async function dueEntries(db, companyId, nowMs, limit) {
-  const again = await db
-    .selectFrom('booksSetAside')
-    .innerJoin('journalEntries', 'journalEntries.position', 'booksSetAside.position')
-    .select(['booksSetAside.position', 'source', 'sinceMs'])
-    .where('booksSetAside.companyId', '=', companyId)
+  const again = await setAsideEntries(db, companyId)
+    .select(['booksSetAside.position', 'shiftId', 'source', 'sinceMs'])
     .where('nextTryAtMs', '<=', nowMs)
     .orderBy('nextTryAtMs')
     .limit(limit)
     .execute();
   const fresh = await journalOf(db, { companyId })
-    .select(['position', 'source'])
+    .select(['position', 'shiftId', 'source'])
     .where('position', '>', await progressOf(db, companyId))
     .orderBy('position')
     .limit(limit)

@@ -27,6 +27,7 @@ test('connecting names all that the books lack, and links nothing', async (t) =>
       byParty: account.code === '1010' || account.code === '1100',
       receivable: false,
     }));
+  books.master.currencies[0].decimals = 3;
   books.master.products.pop();
   books.master.employees[0].branchId = 'salmiya';
 
@@ -39,6 +40,7 @@ test('connecting names all that the books lack, and links nothing', async (t) =>
       'Account 1100 (customers) must be of a receivable type.',
       'Account 1200 (employeeDues) must require a party.',
       'The books have no open account 4000 (sales).',
+      '"SAR" among the books’ currencies cannot be used: decimals: the station counts 2',
       'The books have no "diesel" among their products.',
       '"e1" among the books’ employees cannot be used: branchId: sa has no branch "salmiya"',
     ],

@@ -2,7 +2,7 @@ import { reasonFor } from '#core/errors.js';
 import { timestamp } from '#core/time.js';
 import { readTogether } from '../db/commit.js';
 import { journalOf } from './journal.js';
-import { progressOf } from './outbox.js';
+import { progressOf, setAsideEntries } from './outbox.js';
 
 const MAX_REFUSED_SHOWN = 50;
 
@@ -16,14 +16,14 @@ async function countOf(query) {
 /** `{ waiting, refused }`: how many entries have not left, and the oldest of those set aside. */
 export const outboxStatus = (db, filters) =>
   readTogether(db, async (trx) => {
-    const journal = journalOf(trx, filters);
-    const fresh = journal.where('position', '>', await progressOf(trx, filters.companyId));
-    const setAside = journal
-      .innerJoin('booksSetAside', 'booksSetAside.position', 'journalEntries.position')
-      .where('journalEntries.position', 'in', trx.selectFrom('booksSetAside').select('position'));
+    const { companyId, branchIds } = filters;
+    const fresh = journalOf(trx, filters).where('position', '>', await progressOf(trx, companyId));
+    const setAside = setAsideEntries(trx, companyId).$if(branchIds, (query) =>
+      query.where('branchId', 'in', branchIds),
+    );
     const oldest = await setAside
       .select(['reference', 'date', 'description', 'problem'])
-      .orderBy('journalEntries.position')
+      .orderBy('booksSetAside.position')
       .limit(MAX_REFUSED_SHOWN)
       .execute();
     return {

@@ -37,9 +37,14 @@ async function status(db) {
   for (const { id } of (await currentMaster(db)).list('companies')) await printStatus(db, id);
 }
 
-async function refresh(db, companyId) {
-  await catchUp({ db, now: Date.now }, companyId);
+async function refresh(db, companyId, options) {
+  await catchUp({ db, now: Date.now }, companyId, options);
   await printStatus(db, companyId);
+  for (const { name, price, taxRate } of (await currentMaster(db)).list('products', {
+    companyId,
+  })) {
+    console.log(`  ${name}: price ${price}, tax rate ${taxRate}`);
+  }
 }
 
 async function connectTryton(db, companyId, url, { user, journal }) {
@@ -94,11 +99,9 @@ export function addBooksCommands(program) {
     withDatabase(status),
   );
 
-  databaseCommand(
-    books,
-    'refresh <company>',
-    'post what waits and read the master data now',
-  ).action(withDatabase(refresh));
+  databaseCommand(books, 'refresh <company>', 'post what waits and read the master data now')
+    .option('--recheck', 'compare every entry with the books, after they were restored')
+    .action(withDatabase(refresh));
 
   databaseCommand(books, 'disconnect <company>', 'post what waits, then end the link')
     .option('--force', 'end it even though the accounting system does not answer')

@@ -38,7 +38,11 @@ test('an administrator is told what Tryton lacks, connects, and disconnects', as
   await expect(station.connect(settings), false, /sa: linked to tryton\n {2}Master data read/);
   await expect(station.connect(settings), false, /sa: linked to tryton/);
   await expect(station.books('status'), false, /sa: linked to tryton[^]*kw: not linked/);
-  await expect(station.books('refresh sa'), false, /Entries waiting: 0\n$/);
+  await expect(
+    station.books('refresh sa'),
+    false,
+    /waiting: 0\n {2}Petrol 91: price 2.330, tax rate 0.15/,
+  );
   await expect(station.books('export sa'), true, /would double them/);
   await expect(station.books('disconnect sa'), false, /sa: not linked/);
   await expect(station.books('export sa'), false, /no new entries/);

@@ -21,7 +21,7 @@ export async function startLinkedServer(t, { system, settings, systems = SYSTEMS
   return {
     ...server,
     wait: (ms) => (nowMs += ms),
-    catchUp: () => catchUp(server, 'sa'),
+    catchUp: (options) => catchUp(server, 'sa', options),
     /** One step of a process that believes it has the turn. */
     deliver: async () =>
       deliverNext({

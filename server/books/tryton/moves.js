@@ -62,15 +62,10 @@ async function idsByCode(tryton, model, codes, condition, errorCode) {
 async function lookUpIds(tryton, entries) {
   const codes = (field) => entries.flatMap(({ lines }) => lines.map((line) => line[field]));
   const ours = ['company', '=', tryton.company];
+  const usable = [ours, ['type', '!=', null]];
   const open = [ours, ['type', '=', 'standard'], ['state', '=', 'open']];
   const [account, party, currency, periods] = await Promise.all([
-    idsByCode(
-      tryton,
-      'account.account',
-      codes('account'),
-      [ours, ['type', '!=', null]],
-      'booksLackAccount',
-    ),
+    idsByCode(tryton, 'account.account', codes('account'), usable, 'booksLackAccount'),
     idsByCode(tryton, 'party.party', codes('party'), ACTIVE_OR_NOT, 'booksLackParty'),
     idsByCode(tryton, 'currency.currency', codes('currency'), ACTIVE_OR_NOT, 'booksLackCurrency'),
     tryton.find('account.period', open, ['start_date', 'end_date']),
