@@ -94,7 +94,10 @@ async function takeIn(phone, { file, draftIds }, onProgress) {
   // Sales and sync have gone on meanwhile, so the one commit that shows anything plans anew.
   await store.commit(async (tx) => {
     const planNow = createPlanner(store);
-    for (const sheet of differing) await applySteps(phone, tx, await planNow(sheet));
+    for (const sheet of differing) {
+      await store.loadSheet(sheet.shift.id);
+      await applySteps(phone, tx, await planNow(sheet));
+    }
     await applySteps(phone, tx, await planDraftRemoval(store, draftIds));
     for (const shift of staged) if (!store.get('shifts', shift.id)) tx.adopt(shift);
     if (head.master) restoreMaster(store, tx, head.master);

@@ -120,6 +120,19 @@ test('a shift that was joined to another since does not come back to count twice
   assert.deepEqual(await contentsOf(phone.store), before);
 });
 
+test('another phone’s backup adds its closing to a shift that this phone holds open', async () => {
+  const other = await sellingPhone({ code: 'D04' });
+  const phone = await createTestPhone();
+  await putSheet(phone.store, other.sheet());
+  await closeAt(other.phone, other.shift, '1120');
+  await restore(phone, await backUp(other.phone));
+  assert.deepEqual(phone.store.sheet(other.shift.id), other.sheet());
+  assert.deepEqual(
+    phone.store.queue().map(({ entity }) => entity),
+    ['shifts', 'readings'],
+  );
+});
+
 async function lostPhone() {
   const { phone, shift, draft } = await sellingPhone();
   for (const sheet of sampleHistory({ shifts: 3, invoiceCount: 5 }))

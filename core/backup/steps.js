@@ -13,14 +13,10 @@ const itemFor = ({ entity, record, item }) =>
     sent: true,
   });
 
-function take(_phone, tx, step) {
+function take({ store }, tx, step) {
   const { action, entity, record, mine, item } = step;
-  replaceCopy(
-    tx,
-    entity,
-    mine,
-    action === 'update' ? reconcile(entity, mine, record).record : record,
-  );
+  const newer = action === 'update' ? reconcile(entity, mine, record).record : record;
+  replaceCopy({ store, tx }, entity, newer);
   if (item) tx.enqueue(itemFor(step));
 }
 
