@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { browserTest, eventually } from './testing/browserTest.js';
-import { sell } from './testing/selling.js';
+import { saveSale, sell } from './testing/selling.js';
 import { drawerLabel, post, seeResult, takeMeterSales } from './testing/settling.js';
 import { closeShift, onMeter, openShift } from './testing/shiftWork.js';
 
@@ -150,5 +150,37 @@ shiftTest(
     await post(phone);
     await seeResult(phone, 'balanced', '0');
     await phone.see('233.00 SAR', phone.group(t('settlement.sales')));
+  },
+);
+
+shiftTest(
+  'gaps close with a missing invoice and the reversal of one keyed twice',
+  async ({ phone, t }) => {
+    const fix = async (meter, way) => {
+      await phone.tap(t('settlement.gap.explain', { meter }));
+      await phone.tap(t(`settlement.gap.fixes.${way}`));
+    };
+    await phone.open('NewSale');
+    await sell(phone, { meter: '1B', qty: '10' });
+    await closeShift(phone, { '1A': '1200' });
+
+    await fix('1A', 'invoice');
+    await phone.fill(t('common.qty'), '200');
+    await phone.choose('Credit');
+    await phone.select(t('common.customer'), 'Al Sahra Transport');
+    await saveSale(phone);
+    await phone.back();
+
+    await fix('1B', 'review');
+    await phone.tap('D01-0001 21.80');
+    await phone.tap(t('sale.reversing.action'));
+    await phone.fill(t('common.reason'), 'Keyed twice');
+    await phone.tap(t('sale.reversing.confirm'));
+
+    await openFromList(phone, 'notStarted');
+    await phone.fill(drawerLabel(phone), '0');
+    await post(phone);
+    await seeResult(phone, 'balanced', '0');
+    await phone.see('466.00 SAR', phone.group(t('settlement.sales')));
   },
 );

@@ -1,8 +1,10 @@
 import uniq from 'lodash/uniq.js';
-import { decimal, divide, fixed, multiply, RATE_PLACES, sum } from '../money.js';
+import { decimal, divide, fixed, isZero, multiply, RATE_PLACES, sum } from '../money.js';
 import { totalOf } from './totals.js';
 
 export const hasMoved = (movement) => movement.state === 'saved';
+
+export const hasMovements = ({ float, drops, expenses }) => ![float, drops, expenses].every(isZero);
 
 /** What a movement adds to its employee's drawer, in its own currency. */
 export const intoDrawer = ({ kind, amount }) =>

@@ -6,6 +6,7 @@ import { parseRecord } from '../records/index.js';
 import { asOfRevision, sameContent } from '../records/revisions.js';
 import { checkCompanyRow, checkEmployee } from '../shifts/checks.js';
 import { isRunning } from '../shifts/meters.js';
+import { parseReason } from '../text.js';
 import { impliedCount, wrongClaim } from './bareBody.js';
 import { absentFrom, COUNTED_ENTITIES, countedRevisions } from './counted.js';
 import { openGaps } from './figures.js';
@@ -110,8 +111,7 @@ export function checkSettlement(body, context) {
   );
   if (other) fail('alreadySettled', { settlementId: other.id });
   if (!stored) checkEmployee(body.employeeId, { master, shift: sheet.shift });
-  if (body.revision > 1 && !(body.edits?.at(-1)?.reason ?? body.reason)?.trim())
-    fail('reasonRequired');
+  if (body.revision > 1) parseReason(body.edits?.at(-1)?.reason ?? body.reason);
 
   const { shortageOutcome, ...given } = body;
   const content = body.counted ? checkComplete(body, context) : checkBare(body, context, base);

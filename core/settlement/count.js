@@ -1,4 +1,6 @@
+import isEmpty from 'lodash/isEmpty.js';
 import mapValues from 'lodash/mapValues.js';
+import pickBy from 'lodash/pickBy.js';
 import { checkField, fail } from '../errors.js';
 import { plain } from '../money.js';
 import { isBlank, parseNumber } from '../numbers.js';
@@ -10,14 +12,25 @@ import { valueOfNotes } from './notes.js';
 import { countIn } from './record.js';
 
 // A form is a count as it is typed. Its `baseRevision` is that of the settlement which it
-// revises, for a `reason`, or 0. A drawer keeps its `amount` and `notes`, whichever is in use.
+// revises, for a `reason`, or 0. A drawer keeps both `amount` and `notes`, and `isByNotes` chooses.
 
 export const BLANK_FORM = { baseRevision: 0, gaps: {}, drawers: {}, slips: {} };
 
-export function revisionForm(settlement) {
-  const count = countIn(settlement);
-  const drawers = mapValues(count.drawers, (one) => ({ ...one, isByNotes: Boolean(one.notes) }));
-  return { ...count, drawers, baseRevision: settlement.revision };
+/** The form that revises a settlement. `spell` writes its numbers in the user's digits. */
+export function revisionForm(settlement, spell = String) {
+  const { drawers, slips, ...count } = countIn(settlement);
+  const spellAll = (numbers) => mapValues(numbers, (number) => spell(String(number)));
+  return {
+    ...count,
+    baseRevision: settlement.revision,
+    slips: spellAll(slips),
+    drawers: mapValues(drawers, ({ amount, rate, notes }) => ({
+      amount: spell(amount),
+      rate,
+      notes: spellAll(notes),
+      isByNotes: Boolean(notes),
+    })),
+  };
 }
 
 /** Whether a form began from the settlement that is posted now, or from none where none is. */
@@ -49,26 +62,21 @@ function readGaps(employee, form, problems) {
   return gaps;
 }
 
-function readNotes(typed, field, problems) {
-  const notes = {};
-  for (const [value, text] of Object.entries(typed)) {
-    if (isBlank(text)) continue;
-    const pieces = checkField(problems, `${field}.${value}`, () => {
-      const number = Number(parseNumber(text, { places: 2 }));
-      return Number.isInteger(number) ? number : fail('wholePieces');
-    });
-    if (pieces > 0) notes[value] = pieces;
-  }
-  return notes;
+function parsePieces(text) {
+  const pieces = isBlank(text) ? 0 : Number(parseNumber(text, { places: 2 }));
+  return Number.isInteger(pieces) ? pieces : fail('wholePieces');
 }
 
 function readDrawer(typed, { id, decimals }, problems) {
   const field = `drawers.${id}`;
-  const notes = typed.isByNotes && readNotes(typed.notes, field, problems);
-  const text = notes ? plain(valueOfNotes(notes)) : typed.amount;
+  const pieces = mapValues(typed.isByNotes ? typed.notes : {}, (text, value) =>
+    checkField(problems, `${field}.${value}`, () => parsePieces(text)),
+  );
+  if (Object.values(pieces).includes(undefined)) return undefined;
+  const notes = pickBy(pieces);
+  const text = typed.isByNotes ? plain(valueOfNotes(notes)) : typed.amount;
   const amount = checkField(problems, field, () => parseNumber(text, { places: decimals }));
-  const hasNotes = notes && Object.keys(notes).length > 0;
-  return amount && { amount, rate: typed.rate, notes: hasNotes ? notes : undefined };
+  return amount && { amount, rate: typed.rate, notes: isEmpty(notes) ? undefined : notes };
 }
 
 const isUncounted = (typed = {}) =>

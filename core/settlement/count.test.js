@@ -68,6 +68,7 @@ test('half a note is refused at that note', () => {
     drawers: { ...sold.drawers, sar: { isByNotes: true, notes: { 100: '1.5' } } },
   };
   assert.deepEqual(problemsOf(form), { 'drawers.sar.100': 'wholePieces' });
+  assert.equal(reviewCount(morning, form, context).count.drawers.sar, undefined);
 });
 
 test('a currency is counted only in coins that its decimals can hold', () => {

@@ -1,8 +1,9 @@
 import countBy from 'lodash/countBy.js';
 import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
 import { isSold } from '../records/sheet.js';
-import { hasMoved } from './cash.js';
+import { hasMoved, hasMovements } from './cash.js';
 import { COUNTED_ENTITIES, countedRevisions, recordsBehind } from './counted.js';
 import { settlementOf } from './record.js';
 
@@ -13,10 +14,14 @@ function kindOfChange(entity, record, wasCounted) {
   return record.reversesId ? 'reversal' : 'lateInvoice';
 }
 
-function litresOn({ lines }, meterId) {
-  const line = lines.find((one) => one.meterId === meterId);
-  return pick(line, ['qty', 'testQty']);
-}
+// The figures that a settlement takes over from the statement.
+const footingOf = ({ lines, currencies }, invoiced) => ({
+  invoiced,
+  lines: lines.map((line) => pick(line, ['meterId', 'qty', 'gapQty', 'gapValue'])),
+  moved: currencies
+    .filter(hasMovements)
+    .map((cash) => pick(cash, ['currencyId', 'float', 'drops', 'expenses'])),
+});
 
 /** What has happened since a settlement counted the employee's records, as `{ kind, record }`. */
 export function changesSince(settlement, employee, { sheet, statement }) {
@@ -31,10 +36,9 @@ export function changesSince(settlement, employee, { sheet, statement }) {
       .map((record) => ({ kind: kindOfChange(entity, record, countedAt(entity, record)), record }));
   });
   if (changes.length > 0) return changes;
-  // Where another phone's closing won a conflict, the litres changed and the revision did not.
-  return employee.lines
-    .filter(({ meterId }) => !isEqual(litresOn(employee, meterId), litresOn(settlement, meterId)))
-    .map(({ meterId }) => ({ kind: 'reading', record: { meterId } }));
+  // A conflict can end with a record dropped, or replaced by another phone's of the same revision.
+  const then = footingOf(settlement, mapValues(settlement.types, 'invoiced'));
+  return isEqual(then, footingOf(employee, employee.invoiced)) ? [] : [{ kind: 'replaced' }];
 }
 
 export const hasAnythingToSettle = ({ lines, movements }) => lines.length + movements.length > 0;

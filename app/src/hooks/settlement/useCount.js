@@ -40,7 +40,7 @@ function asTyped(employee, form, context) {
 /** One employee's settlement on the screen: the posted one, or the count that will be posted. */
 export function useCount(sheet, { base, member, awaited = [] }) {
   const { employee, employeeId, settlement } = member;
-  const { t } = useLocale();
+  const { t, typed } = useLocale();
   const { confirm } = useDialog();
   const master = useMaster();
   const maySettle = useMayChange(sheet.shift, 'supervise');
@@ -86,7 +86,7 @@ export function useCount(sheet, { base, member, awaited = [] }) {
     isEditing: maySettle && !isPosted,
     busy,
     post,
-    revise: () => setForm(revisionForm(settlement)),
+    revise: () => setForm(revisionForm(settlement, typed)),
     dropRevision: async () => (await ask('settlement.dropRevision')) && change('reason', undefined),
     sellGaps: () => change('gaps', withMeterSales(form, employee)),
     setGap: (line, gap) => change(`gaps.${line.meterId}`, withGap(form, line, gap)),

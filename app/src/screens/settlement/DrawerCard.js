@@ -1,4 +1,5 @@
 import { decimal, isZero } from '@fuel-station/core/money.js';
+import { hasMovements } from '@fuel-station/core/settlement/cash.js';
 import { denominationsOf } from '@fuel-station/core/settlement/notes.js';
 import { Card, Divider, NumberField, Row, Segmented } from '../../components';
 import { useLocale } from '../../hooks';
@@ -14,21 +15,22 @@ function DueRows({ cash, currency, movements }) {
       !isZero(amount) && <Row label={t(key)} note={note} value={signedMoney(amount, currency)} />
     );
   };
-  const hasMovements = ![cash.float, cash.drops, cash.expenses].every(isZero);
   return (
     <>
-      {hasMovements && <Row label={t('slip.cashTaken')} value={money(cash.expected, currency)} />}
+      {hasMovements(cash) && (
+        <Row label={t('slip.cashTaken')} value={money(cash.expected, currency)} />
+      )}
       {term('float', 'slip.float', cash.float)}
       {term('drop', 'slip.drops', decimal(cash.drops).neg())}
       {term('expense', 'slip.expenses', decimal(cash.expenses).neg())}
-      {hasMovements && <Divider />}
+      {hasMovements(cash) && <Divider />}
       <Row strong label={t('slip.due')} value={money(cash.due, currency)} />
     </>
   );
 }
 
 function DrawerInput({ count, currency, total }) {
-  const { t, typed } = useLocale();
+  const { t, typed, currency: signOf } = useLocale();
   const drawer = count.form.drawers[currency.id] ?? {};
   const setDrawer = (changes) => count.setIn('drawers', currency.id, { ...drawer, ...changes });
   const label = t('settlement.cash.counted');
@@ -63,7 +65,7 @@ function DrawerInput({ count, currency, total }) {
           large
           label={label}
           accessibilityLabel={`${label} ${currency.code}`}
-          suffix={currency.code}
+          suffix={signOf(currency)}
           value={drawer.amount}
           problem={count.problems[`drawers.${currency.id}`]}
           onChangeText={(amount) => setDrawer({ amount })}

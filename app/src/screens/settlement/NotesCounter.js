@@ -22,7 +22,7 @@ export function NotesCounter({ currency, notes = {}, problems, onChange }) {
               accessibilityLabel={t('settlement.cash.pieces', { face, code: currency.code })}
               inputMode="numeric"
               enterKeyHint="next"
-              value={String(notes[value] ?? '')}
+              value={notes[value]}
               problem={problems[`${field}.${value}`]}
               onChangeText={(pieces) => onChange({ ...notes, [value]: pieces })}
               onSubmitEditing={() => inputs.current[index + 1]?.focus()}

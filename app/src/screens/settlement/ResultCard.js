@@ -1,6 +1,7 @@
 import { decimal, isZero } from '@fuel-station/core/money.js';
 import { SALE_TYPES } from '@fuel-station/core/records/fields.js';
 import { SHORTAGE_OUTCOMES } from '@fuel-station/core/records/settlement.js';
+import { hasMovements } from '@fuel-station/core/settlement/cash.js';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Field, Row, Segmented, Text } from '../../components';
 import { useLocale } from '../../hooks';
@@ -60,13 +61,14 @@ function Verdict({ count }) {
 export function ResultCard({ count }) {
   const { t } = useLocale();
   const { types, currencies, shortageOutcome } = count.figures;
-  const hasMovements = currencies.some(({ counted, drawer }) => counted !== drawer);
   return (
     <Card title={t('slip.result')}>
       {count.isCounted ? (
         <>
           <Differences types={types} />
-          {hasMovements && <Text variant="caption">{t('settlement.result.cashHint')}</Text>}
+          {currencies.some(hasMovements) && (
+            <Text variant="caption">{t('settlement.result.cashHint')}</Text>
+          )}
           <Verdict count={count} />
         </>
       ) : (

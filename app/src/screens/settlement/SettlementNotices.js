@@ -21,7 +21,9 @@ function ChangesNotice({ changes, isRevising }) {
 
   const lines = changes
     .slice(0, CHANGES_NAMED)
-    .map((change) => t(`settlement.changes.${change.kind}`, { subject: subjectOf(change) }));
+    .map((change) =>
+      t(`settlement.changes.${change.kind}`, { subject: change.record && subjectOf(change) }),
+    );
   const more = changes.length - lines.length;
   if (more > 0) lines.push(t('settlement.changes.more', { number: more }));
   return (

@@ -7,8 +7,8 @@ import {
   EmptyState,
   Grid,
   Screen,
+  SectionTitle,
   Stack,
-  Text,
 } from '../../components';
 import { useLocale, usePhone, useSync } from '../../hooks';
 import { useShiftGroups } from '../../hooks/settlement/useShiftGroups';
@@ -27,9 +27,7 @@ function PointShifts({ point }) {
   const earlier = t('settlement.list.earlier');
   return (
     <Stack role="group" aria-label={point.name} gap="sm">
-      <Text variant="section" role="heading" aria-level={2}>
-        {point.name}
-      </Text>
+      <SectionTitle title={point.name} />
       {point.shifts.map((shift, index) => {
         const isInSight = index < shown || shift.state !== 'closed';
         const isRead = isInSight || shift.openedAt > watchedFrom;
