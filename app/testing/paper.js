@@ -7,9 +7,9 @@ import { pathOf } from './native/flash';
 const FONT = '@expo-google-fonts/ibm-plex-sans-arabic/400Regular/IBMPlexSansArabic_400Regular.ttf';
 
 // Under Jest an asset has no file behind it.
-jest
-  .spyOn(Asset.prototype, 'downloadAsync')
-  .mockResolvedValue({ localUri: `file://${require.resolve(FONT)}` });
+jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementation(async function () {
+  return Object.assign(this, { downloaded: true, localUri: `file://${require.resolve(FONT)}` });
+});
 
 /** The next file that `printAsync` or `shareAsync` is given: `{ name, content, options }`. */
 export async function nextFileIn(mock) {

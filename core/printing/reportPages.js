@@ -27,13 +27,13 @@ const trendMarkup = ({ shares, first, highest, last }, { t }) => markup`
   <p class="axis">${[first, highest, last].map((text) => markup`<span>${text}</span>`)}</p>`;
 
 function openingOf({ title, filters, figures, notes, trend }, pageEm, locale) {
-  const texts = [filters, ...notes.map(({ text }) => text)];
+  const texts = [...filters, ...notes.map(({ text }) => text)];
   const textEm = LINE * (TITLE + sumBy(texts, (text) => linesOf(text, pageEm)));
   const figure = ({ label, value }) => markup`<dl><dt>${label}</dt><dd>${value}</dd></dl>`;
   const note = ({ text, isWarning }) => markup`<p class="${isWarning && 'warning'}">${text}</p>`;
   return {
     heightEm: textEm + FIGURES + 2 * GAP + (trend ? GAP + CHART + 2 * LINE : 0),
-    content: markup`<h1>${title}</h1><p>${filters}</p>
+    content: markup`<h1>${title}</h1>${filters.map((text) => markup`<p>${text}</p>`)}
       <div class="figures">${figures.map(figure)}</div>
       <div class="notes">${notes.map(note)}</div>${trend && trendMarkup(trend, locale)}`,
   };

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { decimal, divide, isZero, sum } from '../money.js';
@@ -14,8 +15,8 @@ function typeOf(sale) {
   return sale.reversesId ? 'reversal' : 'invoice';
 }
 
-const saleRows = ({ sales }) =>
-  sales().map((sale) => ({
+export const eachSale = ({ sales }) =>
+  sortBy(sales(), ['createdAt', 'number']).map((sale) => ({
     type: typeOf(sale),
     id: sale.id ?? sale.settlementId,
     number: sale.number,
@@ -32,21 +33,21 @@ const saleRows = ({ sales }) =>
     total: sale.total,
   }));
 
-export const eachSale = (sheet) => sortBy(saleRows(sheet), ['createdAt', 'number']);
-
 /** A shift's sales added up once, so that each of a report's tables has few facts to add. */
-export function salesByMeter(sheet, context) {
-  const table = {
-    by: ['employeeId', 'meterId', 'productId', 'type'],
-    sums: SALE_SUMS,
-    carry: ({ count = 0 }) => ({ count: count + 1 }),
-  };
-  return groupRows(saleRows(sheet), table, context).map((fact) => ({
-    ...fact,
-    invoices: fact.type === 'invoice' && fact.count,
-    meterSales: fact.type === 'meterSale' && fact.total,
-    reversals: fact.type === 'reversal' && fact.total,
-  }));
+export function salesByMeter({ sales }) {
+  const keyOf = (sale) => `${sale.employeeId}\n${sale.meterId}\n${sale.productId}\n${typeOf(sale)}`;
+  return Object.values(groupBy(sales(), keyOf)).map((alike) => {
+    const [{ employeeId, meterId, productId }] = alike;
+    const [qty, net, total] = ['qty', 'net', 'total'].map((field) =>
+      sum(alike, (sale) => sale[field]),
+    );
+    const ofItsType = {
+      invoice: { invoices: alike.length },
+      meterSale: { meterSales: total },
+      reversal: { reversals: total },
+    }[typeOf(alike[0])];
+    return { employeeId, meterId, productId, qty, net, tax: total.minus(net), total, ...ofItsType };
+  });
 }
 
 /** Shares a sale's figures among its payments. The last takes what is left, so nothing is lost. */

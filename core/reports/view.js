@@ -66,7 +66,7 @@ export function reportView(query, result, { master, locale }) {
     name: [subject, type, ...new Set([from, to])].join('_'),
     title: t(`reports.titles.${subject}.${type}`),
     company: locale.name(master.get('companies', companyId)),
-    filters: describeFilters(query, context).join(' · '),
+    filters: describeFilters(query, context),
     notes: notesOn(result, context),
     figures: figures.map((field) => ({
       label: t(`reports.fields.${field}`),

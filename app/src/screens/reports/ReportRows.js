@@ -47,7 +47,7 @@ function ReportRow({ row, rank, share, lead, columns, startsOpen }) {
   return (
     <Stack role="group" aria-label={name} gap="xs">
       <Touchable
-        label={inOneLine([name, ...about, lead.textIn(row)])}
+        label={[name, ...about, lead.textIn(row)].filter(Boolean).join(', ')}
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
         style={styles.head}
