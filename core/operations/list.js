@@ -63,20 +63,23 @@ export function createOperationList({ store, get, pause }, filters) {
   async function readPage() {
     let found = 0;
     const isEnough = () => found >= PAGE_SIZE || listeners.size === 0;
+    function show({ length }) {
+      found += length;
+      publish({ operations: allFound() });
+    }
+
     digestOf ??= await store.loadDigests();
     for (const { id } of query.shiftsToRead(digestOf).filter((shift) => !byShift.has(shift.id))) {
       if (isEnough()) return { hasMore: true, isPageFull: true };
       const sheet = await store.readSheet(id);
-      if (sheet && note(sheet)) found += byShift.get(id).length;
+      if (sheet && note(sheet)) show(byShift.get(id));
       await pause();
     }
     isPhoneRead = true;
-    // The phone's records show at once, however slow the server is.
-    publish({ operations: allFound() });
     for (let asked = 0; asked < REQUESTS_A_PAGE && server.hasMore() && !isEnough(); asked += 1) {
       const operations = await server.step();
       fromServer.push(...operations);
-      found += operations.length;
+      show(operations);
     }
     return { hasMore: server.hasMore(), isPageFull: isEnough() };
   }
@@ -88,7 +91,7 @@ export function createOperationList({ store, get, pause }, filters) {
       if (state.loading || !state.hasMore) return;
       publish({ loading: true, error: undefined });
       const outcome = await readPage().catch((error) => ({ error, isPageFull: false }));
-      publish({ ...outcome, loading: false, operations: allFound() });
+      publish({ ...outcome, loading: false });
     },
 
     subscribe(listener) {
