@@ -1,3 +1,4 @@
+import takeWhile from 'lodash/takeWhile.js';
 import { checkField, fail } from '#core/errors.js';
 import { revise } from '#core/records/revisions.js';
 import { carryClosing } from '#core/shifts/carry.js';
@@ -5,10 +6,20 @@ import { checkClosing, isRunning } from '#core/shifts/meters.js';
 import { closingsOf, directionOf, holds, pumped } from './stretches.js';
 
 /** The reading that one names as before it or, if it names none, the one before it in order. */
-export const previousOf = (reading, stretches) =>
-  reading.previousId
-    ? stretches.find(({ id }) => id === reading.previousId && id !== reading.id)
-    : stretches[stretches.findIndex(({ id }) => id === reading.id) - 1];
+export function previousOf(reading, stretches) {
+  const earlier = takeWhile(stretches, ({ id }) => id !== reading.id);
+  if (!reading.previousId) return earlier.at(-1);
+  // Whoever opened the next shift may not have known of a handover in the last one.
+  const goesOn = (last, next) =>
+    last &&
+    next.previousId === last.id &&
+    next.shiftId === last.shiftId &&
+    next.shiftId !== reading.shiftId;
+  return earlier.reduce(
+    (last, next) => (goesOn(last, next) ? next : last),
+    earlier.find(({ id }) => id === reading.previousId),
+  );
+}
 
 function fitsClosing(moved, reading, { branch }) {
   if (!pumped(moved)) return true;

@@ -160,6 +160,21 @@ for (const order of [
   }
 }
 
+test('a shift opened unaware of a handover follows the stretch after that handover', async (t) => {
+  const { readingAt, store, spans } = await withMeter(t);
+  const first = await store('readings', await readingAt(0, 1000, 1200));
+  const after = { previousId: first.id };
+  const handedOver = { ...first, ...after, id: randomUUID(), startedBy: 'handover', opening: 1200 };
+  await store('readings', { ...handedOver, closing: null });
+  await store('readings', await readingAt(8, 1500, 1600, after));
+  await store('readings', { ...handedOver, closing: 1505 });
+  assert.deepEqual((await spans()).sort(), [
+    [1000, 1200],
+    [1200, 1505],
+    [1505, 1600],
+  ]);
+});
+
 test('a phone’s own carry and the server’s are one revision', async (t) => {
   const station = await withMeter(t);
   const phone = await createTestPhone();

@@ -5,7 +5,7 @@ import { fail } from '#core/errors.js';
 import { isOpen } from '#core/records/sheet.js';
 import { isReadyToClose } from '#core/settlement/status.js';
 import { isRunning, stretchesOf } from '#core/shifts/meters.js';
-import { closingsOf, directionOf, holds, pumped } from './stretches.js';
+import { closingsOf, directionOf, holds } from './stretches.js';
 
 const openingsOf = ({ shift, readings }) =>
   shift.openings ??
@@ -30,20 +30,14 @@ function leadOver(sheet, shift, master) {
   );
 }
 
-function opensWithin({ readings }, shift, master) {
-  const meters = Object.entries(shift.openings).map(([meterId, opening]) => {
+const opensWithin = ({ readings }, shift, master) =>
+  Object.entries(shift.openings).some(([meterId, opening]) => {
     const stretches = stretchesOf(readings, meterId);
+    // A meter that was replaced shows old values again.
     const isLatest = opening === master.get('meters', meterId)?.lastReading;
-    return {
-      atItsEnd: stretches.some(pumped) && closingsOf(stretches.at(-1)).includes(opening),
-      // A meter that was replaced shows old values again.
-      within: stretches.some(
-        (one) => holds(one, opening) && (!isLatest || one.opening === opening),
-      ),
-    };
+    const claims = (one) => holds(one, opening) && (!isLatest || one.opening === opening);
+    return stretches.some(claims) && !closingsOf(stretches.at(-1)).includes(opening);
   });
-  return meters.some(({ within }) => within) && !meters.some(({ atItsEnd }) => atItsEnd);
-}
 
 /** The sheet that has metered the litres which `shift` starts on. */
 function twinOf(shift, sheets, { desk, master }) {
