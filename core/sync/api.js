@@ -19,7 +19,7 @@ function readReply({ status, body }) {
   const isParsed = typeof body === 'object' && body !== null;
   if (status === 413) fail('requestTooLarge');
   // A Wi-Fi portal or a proxy answers with any status, 200 and 401 included.
-  if (!isParsed || !(isOk || isText(body.code))) fail('unreachable');
+  if (!isParsed || !(isOk || isText(body.code))) fail('unreachable', { busy: isBusy(status) });
   if (isBusy(status)) fail(body.code, body.params);
   return { isOk, body };
 }

@@ -1,12 +1,13 @@
 import { fail, StationError } from '../errors.js';
 import { isMasterDue, refreshMaster } from './masterData.js';
-import { pullOnce, startOver } from './pull.js';
+import { startOver } from './place.js';
+import { pullOnce } from './pull.js';
 import { createSender } from './sender.js';
 import { createSessions } from './sessions.js';
 import { createStatus } from './status.js';
 
-export const PULL_EVERY_MS = 5_000;
-export const PROBE_EVERY_MS = 15_000;
+const PULL_EVERY_MS = 5_000;
+const PROBE_EVERY_MS = 15_000;
 
 /**
  * Keeps a phone's store and the server in step, one request at a time.
@@ -25,9 +26,8 @@ export function createSyncEngine({
   const link = { store, api, now };
   const status = createStatus();
   const sessions = createSessions(getSessions, onUnauthorized);
-  const onProgress = (progress) => status.set({ running: true, progress });
-  const sender = createSender(link, { getMode, sessions, onProgress });
-  let unwatch, tick, nudge, wanted, currentRun;
+  const sender = createSender(link, { getMode, sessions, status });
+  let unwatch, tick, nudge, wanted, currentRun, wasAway;
 
   const want = (wish) => (wanted = { ...wanted, ...wish });
 
@@ -35,17 +35,19 @@ export function createSyncEngine({
     try {
       await api.health();
     } catch (error) {
+      wasAway = true;
       await sender.backOffDue(wish, error);
       throw error;
     }
     status.set({ online: true });
     sessions.tryAllAgain();
-    want({ ...wish, pull: true });
+    want({ ...wish, pull: true, ...(wasAway && { atOnce: true }) });
+    wasAway = false;
   }
 
-  async function pull(session) {
+  async function pull(session, wish) {
     if (isMasterDue(link, session.user)) await refreshMaster(link, session);
-    const { entries, more } = await pullOnce(link, session);
+    const { entries, more } = await pullOnce(link, session, wish);
     sender.noteChanged(entries);
     want(more ? { pull: true } : {});
   }
@@ -57,7 +59,7 @@ export function createSyncEngine({
     }
     await sender.push(wish);
     const [session] = sessions.all();
-    if (wish.pull && session) await sessions.use(session, () => pull(session));
+    if (wish.pull && session) await sessions.use(session, () => pull(session, wish));
   }
 
   /** Gives the error that ended the step, unless the run can go on from it. */

@@ -20,7 +20,7 @@ export function isReleased(store, item) {
 
 /** Whether what held an item up has passed: the server is back, or an awaited shift changed. */
 function causeHasPassed({ status, shiftId, lastError }, { online, changedIds }) {
-  if (lastError.code === 'unreachable') return online;
+  if (lastError.code === 'unreachable') return online && !lastError.params.busy;
   return (
     status === 'waiting' && [shiftId, lastError.params.shiftId].some((id) => changedIds.has(id))
   );

@@ -1,39 +1,18 @@
+import compact from 'lodash/compact.js';
 import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 import union from 'lodash/union.js';
 import { signOffIfEnded } from '../phone/signOff.js';
 import { shiftIdOf } from '../records/index.js';
 import { mayEnterBranch } from '../roles.js';
-import { timestamp } from '../time.js';
 import { entriesOf, fingerprintOf } from './entries.js';
-import { coverCredit, scopeOf } from './masterData.js';
+import { coverCredit } from './masterData.js';
 import { lostItemFor, takeServerCopy } from './merge.js';
+import { placeFor } from './place.js';
 import { needsFix, pendingAgain, queueIdOf } from './queue.js';
-
-// For each set of branches the phone keeps `{ after, toCompare }`: its place in the server's feed,
-// and the shifts that it has yet to compare whole with the server's.
 
 export const MAX_COMPARED_SHIFTS = 20;
 const IDLE_STAMP_MS = 60_000;
-
-const placeOf = (store, user) => store.value('syncPlaces')?.[scopeOf(user)];
-
-function keepPlace({ store, now }, tx, user, place, cursor) {
-  tx.set('syncPlaces', { ...store.value('syncPlaces'), [scopeOf(user)]: place });
-  tx.set('syncSeen', cursor);
-  tx.set('lastSyncAt', timestamp(now()));
-}
-
-/** With no place in the feed, the next pull compares every shift and resends what is missing. */
-export const startOver = (store) =>
-  store.commit((tx) => {
-    tx.set('syncPlaces', undefined);
-    tx.set('syncSeen', undefined);
-    tx.set('syncMasterCursors', undefined);
-    // What the server refused, and the copies that it showed, rested on records that may be gone.
-    const judged = store.queue().filter((item) => needsFix(item) || item.theirs);
-    for (const { theirs, ...item } of judged) tx.enqueue(pendingAgain(item));
-  });
 
 async function takeEntries(merging, shiftId, entries) {
   const sheet = await merging.store.loadSheet(shiftId);
@@ -50,6 +29,9 @@ async function queueLost({ store, tx, user }, shiftId, serverEntries) {
     if (!onServer.has(id) && !store.queueItem(id)) tx.enqueue(lostItemFor(entity, record, user));
   }
 }
+
+// A fix needs the shift that its refusal names, however old that is.
+const shiftNamedBy = (item) => (needsFix(item) ? item.lastError.params.shiftId : undefined);
 
 async function compareShifts(link, session, caller, place) {
   const { store, api } = link;
@@ -70,27 +52,25 @@ async function compareShifts(link, session, caller, place) {
   const toCompare = difference(place.toCompare, difference(asked, postponed));
   await store.commit(async (tx) => {
     const merging = { ...link, tx, user };
+    const groundless = store.queue().filter((item) => missing.includes(shiftNamedBy(item)));
+    for (const item of groundless) tx.enqueue(pendingAgain(item));
     for (const sheet of sheets) {
       const entries = entriesOf(sheet);
       await queueLost(merging, sheet.shift.id, entries);
       await takeEntries(merging, sheet.shift.id, entries);
     }
     for (const id of missing) await queueLost(merging, id, []);
-    keepPlace(link, tx, user, { ...place, toCompare }, cursor);
+    place.moveTo(tx, { after: place.after, toCompare }, cursor);
   });
   return { entries: arrived, more: true };
 }
 
-// A fix needs the shift that its refusal names, however old that is.
-const namedInRefusals = (store) =>
-  store.queue().flatMap((item) => (needsFix(item) && item.lastError.params.shiftId) || []);
-
-async function followFeed(link, session, caller, after) {
+async function followFeed(link, session, caller, { after, moveTo }, atOnce) {
   const { store, api, now } = link;
   const { user } = session;
   const { cursor, position, entries, shiftIds, more } = await api.changes(caller, after);
   const isStamped = Math.abs(now() - Date.parse(store.value('lastSyncAt'))) < IDLE_STAMP_MS;
-  if (after && entries.length === 0 && isStamped) return { entries, more: false };
+  if (after && entries.length === 0 && isStamped && !atOnce) return { entries, more: false };
   await coverCredit(link, session, entries);
 
   return store.commit(async (tx) => {
@@ -103,18 +83,18 @@ async function followFeed(link, session, caller, after) {
     for (const id of known) await takeEntries({ ...link, tx, user }, id, byShift[id]);
 
     const toCompare = after
-      ? union(unknown, difference(namedInRefusals(store), heldIds))
+      ? union(unknown, difference(compact(store.queue().map(shiftNamedBy)), heldIds))
       : union(shiftIds, heldIds);
-    keepPlace(link, tx, user, { after: position, toCompare }, cursor);
+    moveTo(tx, { after: position, toCompare }, cursor);
     return { entries, more: more || toCompare.length > 0 };
   });
 }
 
 /** Makes one request for other phones' work. Gives the `entries` that came, and if `more` may. */
-export function pullOnce(link, session) {
+export function pullOnce(link, session, { atOnce }) {
   const caller = { token: session.token, seen: link.store.value('syncSeen') };
-  const place = placeOf(link.store, session.user);
-  return place?.toCompare.length > 0
+  const place = placeFor(link, session.user);
+  return place.toCompare.length > 0
     ? compareShifts(link, session, caller, place)
-    : followFeed(link, session, caller, place?.after);
+    : followFeed(link, session, caller, place, atOnce);
 }

@@ -1,7 +1,7 @@
 import partition from 'lodash/partition.js';
 import takeWhile from 'lodash/takeWhile.js';
 import uniq from 'lodash/uniq.js';
-import { StationError } from '../errors.js';
+import { fail, StationError } from '../errors.js';
 import { shiftIdOf } from '../records/index.js';
 import { backedOff } from './backoff.js';
 import { MAX_BATCH_RECORDS } from './batch.js';
@@ -17,7 +17,7 @@ const TOO_LARGE = ['requestTooLarge', 'batchTooLarge'];
 const countOf = (sends) => sends.filter(({ asOpening }) => !asOpening).length;
 
 /** Works through the queue, in requests as large as the link has been able to carry. */
-export function createSender(link, { getMode, sessions, onProgress }) {
+export function createSender(link, { getMode, sessions, status }) {
   const { store, now } = link;
   // The records, and their shifts, that changed on the server since the queue was last looked at.
   const changedIds = new Set();
@@ -29,8 +29,9 @@ export function createSender(link, { getMode, sessions, onProgress }) {
   }
 
   function noteChanged(entries) {
-    for (const { entity, record } of entries)
+    for (const { entity, record } of entries) {
       changedIds.add(record.id).add(shiftIdOf(entity, record));
+    }
   }
 
   /** Changes those of `items` that, by the time of the write, are still queued and `fit`. */
@@ -104,7 +105,8 @@ export function createSender(link, { getMode, sessions, onProgress }) {
   async function sendAll(planned) {
     const total = countOf(planned);
     for (let left = planned; left.length > 0; left = left.slice(await sendNext(left))) {
-      onProgress({ done: total - countOf(left), total });
+      if (!status.get().online) fail('unreachable');
+      status.set({ running: true, progress: { done: total - countOf(left), total } });
     }
     batchSize = MAX_BATCH_RECORDS;
   }

@@ -43,7 +43,7 @@ for (const [name, release] of Object.entries(RELEASES)) {
     await release(selling);
     await selling.forecourt.settle();
     assert.equal(selling.supervisor.store.sheet(selling.shift.id).invoices[0].total, '23.30');
-    assert.deepEqual(selling.awaited(), []);
+    assert.equal(selling.awaited().length, name === 'Sync now' ? 1 : 0);
   });
 }
 

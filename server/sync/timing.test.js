@@ -4,8 +4,8 @@ import { DAY_MS } from '#core/time.js';
 import { closeAt, openAt, sell } from '#core/testing/phone.js';
 import { isPush, noResponse, onPush, openForecourt } from './testing/forecourt.js';
 
-/** A phone whose pushes the server answers with 503. `tries` are their times, in seconds. */
-async function failingPhone(t) {
+/** A phone whose pushes all get `reply`. `tries` are their times, in seconds. */
+async function failingPhone(t, reply = { status: 503, body: { code: 'demoFails' } }) {
   const forecourt = await openForecourt(t);
   const { clock } = forecourt;
   const phone = await forecourt.phone('supervisor');
@@ -13,7 +13,7 @@ async function failingPhone(t) {
   const tries = [];
   phone.line = onPush(async () => {
     tries.push((clock.now() - startMs) / 1000);
-    return { status: 503, body: { code: 'demoFails' } };
+    return reply;
   });
   await openAt(phone);
   return { clock, phone, tries };
@@ -30,6 +30,12 @@ test('retries wait 30 s, doubling up to 30 min, across a restart', async (t) => 
     assert.equal(tries.length, index + 2);
   }
   assert.equal(phone.store.queue()[0].attempts, 9);
+});
+
+test('a proxy’s 429 is backed off from, though the probe gets through', async (t) => {
+  const { clock, tries } = await failingPhone(t, { status: 429, body: 'Slow down' });
+  await clock.pass(100_000);
+  assert.deepEqual(tries, [0, 30, 90]);
 });
 
 test('a clock set back by a day delays no retry', async (t) => {
