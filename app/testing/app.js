@@ -48,14 +48,24 @@ const phone = {
   back: () => phone.tap(t('common.back')),
   open: (route) => phone.tap(t(`home.tiles.${route}`)),
 
+  async setUp(server) {
+    await phone.fill(t('setup.address'), server.url);
+    await phone.fill(t('setup.deviceName'), 'Forecourt phone');
+    await phone.fill(t('setup.adminUsername'), 'admin');
+    await phone.fill(t('signIn.password'), PASSWORD);
+    await phone.tap(t('setup.connect'));
+    await phone.at(t('signIn.title'));
+  },
+
   async submitSignIn(username, password = PASSWORD) {
     await phone.fill(t('signIn.username'), username);
     await phone.fill(t('signIn.password'), password);
     await phone.tap(t('signIn.submit'));
   },
 
-  async signIn(username) {
+  async signIn(username, context = []) {
     await phone.submitSignIn(username);
+    for (const name of context) await phone.choose(name);
     await phone.tap(t('common.continue'));
     await find('button', t('home.switchContext'));
   },
@@ -70,6 +80,14 @@ const phone = {
     await act(async () => announceNetwork(true));
   },
 
+  /** No request leaves until the function that this returns is called. */
+  holdRequests() {
+    let letThrough;
+    const held = new Promise((resolve) => (letThrough = resolve));
+    axios.interceptors.request.use((request) => held.then(() => request));
+    return letThrough;
+  },
+
   reload() {
     screen.unmount();
     render(<App />);
@@ -79,12 +97,7 @@ const phone = {
 /** Renders the real app and sets it up. With `as: username` it goes on to Home. */
 export async function launchApp(server, { as } = {}) {
   render(<App />);
-  await phone.fill(t('setup.address'), server.url);
-  await phone.fill(t('setup.deviceName'), 'Forecourt phone');
-  await phone.fill(t('setup.adminUsername'), 'admin');
-  await phone.fill(t('signIn.password'), PASSWORD);
-  await phone.tap(t('setup.connect'));
-  await phone.at(t('signIn.title'));
+  await phone.setUp(server);
   if (as) await phone.signIn(as);
   return phone;
 }

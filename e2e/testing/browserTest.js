@@ -61,6 +61,8 @@ export function browserTest(name, work, { freshServer } = {}) {
   });
 }
 
+export const freshServerTest = (name, work) => browserTest(name, work, { freshServer: true });
+
 /** Runs `check` until it stops throwing, and gives its result. */
 export async function eventually(check) {
   const deadline = Date.now() + PATIENCE_MS;

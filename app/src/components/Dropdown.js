@@ -56,6 +56,7 @@ export function Dropdown({ label, accessibilityLabel = label, options, value, ..
   useImperativeHandle(ref, () => ({ focus: open }));
 
   const all = noneLabel ? [{ value: NONE, label: noneLabel }, ...options] : options;
+  const isLong = all.length > SEARCH_ABOVE_OPTIONS;
   const chosen = all.find((option) => option.value === (value ?? NONE));
   const shown = chosen?.label ?? placeholder ?? t('common.choose');
   // The picker writes into its rows, so it gets copies.
@@ -90,7 +91,7 @@ export function Dropdown({ label, accessibilityLabel = label, options, value, ..
           placeholder={shown}
           autoScroll={false}
           inverted={false}
-          search={all.length > SEARCH_ABOVE_OPTIONS}
+          search={isLong}
           onFocus={noteOpening}
           onBlur={() => setOpen(false)}
           onChange={(option) => onChange(option.value === NONE ? undefined : option.value)}
@@ -106,7 +107,7 @@ export function Dropdown({ label, accessibilityLabel = label, options, value, ..
           }}
           activeColor={colors.tint}
           backgroundColor={colors.scrim}
-          containerStyle={styles.list}
+          containerStyle={[styles.list, isLong && styles.aboveKeyboard]}
           style={styles.picker}
         />
         <Icon name="chevron-down" />
@@ -128,6 +129,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     width: size.dialog,
   },
+  aboveKeyboard: { marginBottom: 'auto', marginTop: size.target },
   search: { padding: space.md },
   optionFrame: { paddingHorizontal: space.lg },
   row: { alignItems: 'center', flexDirection: 'row', gap: space.sm, minHeight: size.button },

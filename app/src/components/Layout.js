@@ -1,5 +1,4 @@
-import chunk from 'lodash/chunk';
-import times from 'lodash/times';
+import floor from 'lodash/floor';
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHasWideContent } from '../hooks/useIsWide';
@@ -20,20 +19,14 @@ export function Inline({ gap = 'sm', spread, wrap, equal, style, children, ...pr
   );
 }
 
+/** One wrapping row, so that its cells keep their state when a tablet is turned. */
 export function Grid({ columns = 2, wideColumns = columns * 2, gap = 'md', children, ...props }) {
   const count = useHasWideContent() ? wideColumns : columns;
+  const cell = { padding: space[gap] / 2, width: `${floor(100 / count, 2)}%` };
   return (
-    <Stack gap={gap} {...props}>
-      {chunk(Children.toArray(children), count).map((cells, row) => (
-        <View key={row} style={[styles.row, { gap: space[gap] }]}>
-          {times(count, (column) => (
-            <View key={column} style={styles.share}>
-              {cells[column]}
-            </View>
-          ))}
-        </View>
-      ))}
-    </Stack>
+    <View style={[styles.row, styles.wrap, { margin: -cell.padding }]} {...props}>
+      {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}
+    </View>
   );
 }
 

@@ -39,6 +39,16 @@ function Scroller({ onRefresh, style, children }) {
   );
 }
 
+function Footer({ children }) {
+  return (
+    <View style={styles.footer}>
+      <Inline equal gap="md" style={styles.footerButtons}>
+        {children.type === Fragment ? children.props.children : children}
+      </Inline>
+    </View>
+  );
+}
+
 function SidePanel({ bar, children }) {
   return (
     <ContentWidthContext value={size.panel}>
@@ -76,12 +86,8 @@ export function Screen({ top, bar, panel, footer, children, ...props }) {
             ) : (
               <View style={styles.main}>{children}</View>
             )}
-            {!hasSidePanel && bar}
-            {footer && (
-              <Inline equal gap="md" style={styles.footer}>
-                {footer.type === Fragment ? footer.props.children : footer}
-              </Inline>
-            )}
+            {!hasSidePanel && bar && <View style={styles.afloat}>{bar}</View>}
+            {footer && <Footer>{footer}</Footer>}
           </View>
         </ContentWidthContext>
         {hasSidePanel && <SidePanel bar={bar}>{panel}</SidePanel>}
@@ -101,9 +107,11 @@ const styles = StyleSheet.create({
   body: { backgroundColor: colors.page, flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
   grow: { flexGrow: 1 },
-  dense: { gap: space.sm, paddingVertical: space.md },
+  dense: { gap: space.sm, paddingTop: space.md },
+  afloat: { marginTop: -space.md },
   narrow: { gap: space.lg, maxWidth: size.form },
   top: { ...strip, borderBottomWidth: 1, gap: space.xs, paddingVertical: space.sm },
   footer: { ...strip, borderTopWidth: 1, paddingVertical: space.md },
+  footerButtons: { alignSelf: 'center', maxWidth: size.form - 2 * space.gutter, width: '100%' },
   panel: { ...strip, borderStartWidth: 1, paddingHorizontal: space.none, width: size.panel },
 });

@@ -122,8 +122,9 @@ export const surfaces = {
     flexGrow: 1,
     gap: space.md,
     maxWidth: size.page,
+    paddingBottom: space.xl,
     paddingHorizontal: space.gutter,
-    paddingVertical: space.lg,
+    paddingTop: space.lg,
     width: '100%',
   },
 };

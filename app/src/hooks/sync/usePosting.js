@@ -1,6 +1,7 @@
 import { SCHEMAS } from '@fuel-station/core/records/index.js';
+import { queueIdOf } from '@fuel-station/core/sync/queue.js';
 import { useCallback } from 'react';
-import { useApi, useLoaded, useWorkplace } from '..';
+import { useApi, useLoaded, usePhone, useWorkplace } from '..';
 
 // A refused copy can hold anything. It is shown only where it has the shape of a record.
 const withReadableRecord = (refusal) => ({
@@ -14,9 +15,10 @@ async function refusalsOf(api, query) {
   return [...items.map(withReadableRecord), ...later];
 }
 
-/** What has not reached the branch's books: `{ books, refusals }`, from the server. */
+/** What has not reached the branch's books, as the server knows it. */
 export function usePosting() {
   const api = useApi();
+  const { store } = usePhone();
   const { branchId } = useWorkplace();
   return useLoaded(
     useCallback(async () => {
@@ -24,7 +26,8 @@ export function usePosting() {
         api.get('/books/status', { branchId }),
         refusalsOf(api, { branchId }),
       ]);
-      return { books, refusals };
-    }, [api, branchId]),
+      const isElsewhere = ({ entity, id }) => !store.queueItem(queueIdOf(entity, id));
+      return { books, refusals, refusedElsewhere: refusals.filter(isElsewhere).length };
+    }, [api, store, branchId]),
   );
 }

@@ -47,17 +47,17 @@ export function useQueueItem(item) {
     (store) => syncMode === 'endOfShift' && Boolean(record) && !isReleased(store, item),
   );
 
-  const fixing = useAction(async (_phone, name, { label, hint }) => {
-    const question = { title: label, message: hint };
+  const fixing = useAction(async (_phone, name) => {
+    const question = { title: t(`syncFix.${name}`), message: t(`syncFix.${name}Hint`) };
     if (ONE_TAP_FIXES.includes(name) || (await confirm(question))) {
       await applyFix(phone, item.id, name);
     }
   });
 
-  const fixes = fixNames.map((name) => {
-    const words = { label: t(`syncFix.${name}`), hint: t(`syncFix.${name}Hint`) };
-    return { ...words, onPress: () => fixing.run(name, words) };
-  });
+  const fixes = fixNames.map((name) => ({
+    label: t(`syncFix.${name}`),
+    onPress: () => fixing.run(name),
+  }));
   const links = Object.entries(record ? screensFor(phone.store, item, record) : {}).map(
     ([name, route]) => ({
       label: t(`sync.links.${name}`),

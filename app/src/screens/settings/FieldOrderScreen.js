@@ -15,7 +15,12 @@ function FieldRow({ field, order, isDragged, onDrag, onReorder }) {
   const index = order.indexOf(field);
   const name = t(`settings.fields.${field}`);
   return (
-    <View role="group" aria-label={name} style={[styles.row, isDragged && surfaces.selected]}>
+    <View
+      role="group"
+      aria-label={name}
+      aria-busy={isDragged}
+      style={[styles.row, isDragged && surfaces.selected]}
+    >
       <Pressable aria-hidden tabIndex={-1} onPressIn={onDrag} style={styles.handle}>
         <Icon name="reorder-three" size={size.iconLarge} />
       </Pressable>

@@ -26,9 +26,9 @@ export function OwnSettings() {
       </Card>
       <ChoiceCard setting="digits" onSave={saveOwn} />
       {Object.entries(choices).map(([setting, rows]) => (
-        <Card key={setting}>
+        <Card key={setting} title={t(`settings.${setting}`)}>
           <Dropdown
-            label={t(`settings.${setting}`)}
+            accessibilityLabel={t(`settings.${setting}`)}
             noneLabel={t('settings.noDefault')}
             options={options(rows)}
             value={settings[setting]}

@@ -1,5 +1,6 @@
 import { needsFix } from '@fuel-station/core/sync/queue.js';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, Card, Inline, Pill, Stack, Text } from '../../components';
 import { useLocale, useMaster } from '../../hooks';
 import { useQueueItem } from '../../hooks/sync/useQueueItem';
@@ -32,21 +33,22 @@ function Standing({ item, isHeld }) {
   );
 }
 
-function Actions({ actions, firstKind }) {
+/** The likeliest action stands out, except where a person must weigh the figures first. */
+function Actions({ actions, isJudgement }) {
+  if (actions.length === 0) return null;
   return (
-    actions.length > 0 && (
-      <Inline equal>
-        {actions.map(({ label, onPress }, index) => (
-          <Button
-            key={label}
-            small
-            kind={index === 0 ? firstKind : 'secondary'}
-            label={label}
-            onPress={onPress}
-          />
-        ))}
-      </Inline>
-    )
+    <Inline wrap>
+      {actions.map(({ label, onPress }, index) => (
+        <Button
+          key={label}
+          small
+          kind={index === 0 && !isJudgement ? 'primary' : 'secondary'}
+          label={label}
+          onPress={onPress}
+          style={styles.action}
+        />
+      ))}
+    </Inline>
   );
 }
 
@@ -74,8 +76,11 @@ export const QueueCard = memo(function QueueCard({ item }) {
       <Standing item={item} isHeld={isHeld} />
       {theirs && <BothCopies mine={facts} theirs={theirs.facts} />}
       {!theirs && item.unproven && <Facts facts={facts} />}
-      <Actions actions={fixes} firstKind={theirs || item.unproven ? 'secondary' : 'primary'} />
-      <Actions actions={links} firstKind="secondary" />
+      <Actions actions={[...fixes, ...links]} isJudgement={theirs || item.unproven} />
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
 });

@@ -18,17 +18,15 @@ import { BooksCard } from './BooksCard';
 import { QueueCard } from './QueueCard';
 import { SyncFigures } from './SyncFigures';
 
-function Tools({ items, posting, refreshing }) {
+function Tools({ posting, refreshing }) {
   const { t, dateTime } = useLocale();
   const navigation = useNavigation();
   const refreshedAt = useStored((store) => store.value('masterRefreshedAt'));
-  const queued = new Set(items.map(({ entityId }) => entityId));
-  const elsewhere = posting?.refusals.filter(({ id }) => !queued.has(id)) ?? [];
   return (
     <Stack>
-      {elsewhere.length > 0 && (
+      {posting?.refusedElsewhere > 0 && (
         <Notice
-          message={t('sync.refusedElsewhere', { count: elsewhere.length })}
+          message={t('sync.refusedElsewhere', { count: posting.refusedElsewhere })}
           actionLabel={t('posting.title')}
           onAction={() => navigation.navigate('Posting')}
         />
@@ -56,10 +54,10 @@ export function SyncScreen({ navigation }) {
   const { t } = useLocale();
   const isWide = useIsWide();
   const { syncMode } = useSettings();
-  const { items, progress, sending, refreshing } = useQueue();
+  const { items, progress, sending, refreshing, resendable, resending } = useQueue();
   const posting = usePosting();
   const syncNow = () => sending.run().then(posting.reload);
-  const tools = <Tools items={items} posting={posting.value} refreshing={refreshing} />;
+  const tools = <Tools posting={posting.value} refreshing={refreshing} />;
 
   return (
     <Screen
@@ -94,6 +92,15 @@ export function SyncScreen({ navigation }) {
             <SyncFigures label={t('sync.recordsWaiting')} count={items.length} />
             {progress && <ProgressBar label={t('sync.progress', progress)} {...progress} />}
             {!isWide && tools}
+            {resendable > 1 && (
+              <Button
+                small
+                kind="secondary"
+                label={t('sync.resendAll', { count: resendable })}
+                busy={resending.busy}
+                onPress={resending.run}
+              />
+            )}
           </>
         }
         empty={
