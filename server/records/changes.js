@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { addDays, businessDate } from '#core/time.js';
 import { currentMaster } from '../master/current.js';
-import { lastPosition, recordIn, unindexed, whereAmong } from './table.js';
+import { lastPosition, recordIn, sifting, whereAmong } from './table.js';
 
 const RECENT_DAYS = 3;
 
@@ -18,7 +18,7 @@ export async function changesAfter(db, { branchIds, after, limit }) {
     .select(['entity', 'position', 'body'])
     .where('position', '>', Number(after))
     .where('position', '<=', Number(head))
-    .$if(Boolean(branchIds), (all) => all.where(unindexed('branchId'), 'in', branchIds))
+    .$if(Boolean(branchIds), (all) => all.where(sifting('branchId', 'in', branchIds)))
     .orderBy('position')
     .limit(limit + 1)
     .execute();
@@ -41,7 +41,7 @@ export async function startingShiftIds(db, { branchIds, now }) {
   const found = [];
   for (const { id: pointId, branchId } of points) {
     const today = businessDate(now(), master.need('branches', branchId).timeZone);
-    const ofBranch = records.where(unindexed('branchId'), '=', branchId);
+    const ofBranch = records.where(sifting('branchId', '=', branchId));
     const here = ofBranch.where('pointId', '=', pointId);
     const shifts = here.where('entity', '=', 'shifts');
     const lastReadingIds = master.list('meters', { pointId }).map((meter) => meter.lastReadingId);

@@ -8,7 +8,7 @@ import { namedLike } from '#core/operations/search.js';
 import { invoiceNumberOf, numberParts } from '#core/records/ids.js';
 import { withoutBlanks } from '#core/records/index.js';
 import { currentMaster } from '../master/current.js';
-import { numberKeyOf, recordIn, unindexed, whereAmong } from './table.js';
+import { numberKeyOf, recordIn, sifting, whereAmong } from './table.js';
 
 const MAX_SEARCHED_CUSTOMERS = 50;
 const ORDER = ['businessDate', 'at', 'id'];
@@ -62,7 +62,7 @@ const hasRecordsOf = (employeeId) => (eb) =>
       .selectFrom('records as own')
       .select('own.id')
       .whereRef('own.shiftId', '=', 'records.id')
-      .where(unindexed('own.employeeId'), '=', employeeId)
+      .where(sifting('own.employeeId', '=', employeeId))
       .where('own.entity', 'in', ['readings', 'settlements']),
   );
 
@@ -72,11 +72,11 @@ function conditionsOf({ entity, branchIds, shiftId, pointId, employeeId, from, t
   const [date, at, id] = after?.split('_') ?? [];
   return [
     ['entity', '=', entity],
-    [unindexed('branchId'), 'in', branchIds],
-    ...Object.entries(equal).map(([column, value]) => [unindexed(column), '=', value]),
+    [sifting('branchId', 'in', branchIds)],
+    ...Object.entries(equal).map(([column, value]) => [sifting(column, '=', value)]),
     employeeId && isOfShifts && [hasRecordsOf(employeeId)],
     from && ['businessDate', '>=', from],
-    to && [after ? unindexed('businessDate') : 'businessDate', '<=', to],
+    to && (after ? [sifting('businessDate', '<=', to)] : ['businessDate', '<=', to]),
     after && [sql`("businessDate", "at", "id") < (${date}, ${Number(at)}, ${id})`],
   ].filter(Boolean);
 }

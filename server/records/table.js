@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
 
 // Well within what both databases take as the parameters of one statement.
@@ -75,5 +75,9 @@ export async function lastPosition(db, table) {
   return last ?? 0;
 }
 
-/** A column for a condition that must not draw the planner away from the index meant for it. */
-export const unindexed = (column) => sql`${sql.ref(column)} || ''`;
+/**
+ * A condition that only sifts the rows which another finds. Written so, it draws SQLite to no
+ * other index, and PostgreSQL expects most rows to pass it and keeps to the index's order.
+ */
+export const sifting = (...condition) =>
+  sql`case when ${expressionBuilder()(...condition)} then 1 end is not null`;
