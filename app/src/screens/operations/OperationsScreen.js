@@ -97,7 +97,7 @@ export function OperationsScreen() {
         )}
         header={!isWide && isOpen && <Card label={t('operations.filters')}>{fields}</Card>}
         empty={
-          !paging.hasMore && (
+          (!paging.hasMore || paging.error) && (
             <EmptyState
               icon="receipt-outline"
               title={t(`operations.${nothing}`)}
