@@ -262,6 +262,7 @@ test('a wrong body is refused by naming its fault', async (t) => {
     [{ ...invoice, qty: 'ten' }, 400, /"qty"/],
     [{ ...invoice, id: randomUUID() }, 400, /"id"/],
     [{ ...invoice, state: 'draft' }, 400, /"state"/],
+    [`{"names":${'['.repeat(1e5)}${']'.repeat(1e5)}}`, 400, /nested too deeply/],
     [[invoice], 400, /expected an object/],
     [{ ...invoice, payments: [] }, 422, /Add a payment/],
     [{ ...invoice, payments: [paid('cash', 20)] }, 422, /add up to 20.00/],
@@ -269,7 +270,9 @@ test('a wrong body is refused by naming its fault', async (t) => {
     [{ ...invoice, productId: 'super', taxRate: 0.15 }, 422, /another company/],
   ];
   for (const [body, status, reason] of faults) {
-    const reply = await as('supervisor').put(`/invoices/${invoice.id}`, body);
+    const headers = { 'content-type': 'application/json' };
+    const path = `/invoices/${invoice.id}`;
+    const reply = await as('supervisor').request({ method: 'PUT', path, headers, body });
     assert.equal(reply.status, status);
     assert.match(reply.body.reason, reason);
   }
@@ -278,7 +281,7 @@ test('a wrong body is refused by naming its fault', async (t) => {
 test('managers see a refused copy until the record is stored', async (t) => {
   const { app, shift, as, send, store, read } = await withShift(t);
   const invoice = bareInvoice(shift);
-  await send('invoices', { ...invoice, total: 24 }, 'cashier');
+  await send('invoices', { ...invoice, id: invoice.id.toUpperCase(), total: 'x' }, 'cashier');
   await send('invoices', { ...invoice, total: 25 }, 'cashier');
   await send('invoices', bareInvoice(bareShift()), 'cashier');
   const { items } = (await as('manager').get('/refusals')).body;

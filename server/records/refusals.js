@@ -1,4 +1,6 @@
+import { checkField } from '#core/errors.js';
 import { uuid } from '#core/records/fields.js';
+import { withoutBlanks } from '#core/records/index.js';
 import { mayEnterBranch } from '#core/roles.js';
 import { insertAll, lastPosition, recordIn, replacing, whereAmong } from './table.js';
 
@@ -12,11 +14,17 @@ function branchOf(body, { desk, master, user }) {
   return isOwn ? named : (user.allowedBranchIds[0] ?? '');
 }
 
+/** Undefined for a body that is too long or too deeply nested to keep. */
+function copyOf(body) {
+  const copy = checkField({}, 'record', () => withoutBlanks(body));
+  return copy && JSON.stringify(copy).length <= MAX_COPY_LENGTH ? copy : undefined;
+}
+
 function rowOf({ entity, body, result }, intake) {
   const { id, outcome, code, reason, params } = result;
   const { by: sentBy, at: refusedAt } = intake.stamp;
   const branchId = branchOf(body, intake);
-  const record = JSON.stringify(body).length <= MAX_COPY_LENGTH ? body : undefined;
+  const record = copyOf(body);
   const refusal = {
     id,
     entity,
@@ -29,7 +37,7 @@ function rowOf({ entity, body, result }, intake) {
     refusedAt,
     record,
   };
-  return { id, branchId, body: JSON.stringify(refusal) };
+  return { id: id.toLowerCase(), branchId, body: JSON.stringify(refusal) };
 }
 
 function dropOldest(trx, branchId) {
@@ -57,7 +65,7 @@ export async function noteRefusals(trx, sends, intake) {
       refused.delete(id);
       storedIds.push(id);
     } else if (['refused', 'conflict'].includes(outcome) && uuid.safeParse(id).success) {
-      refused.set(id, rowOf(send, intake));
+      refused.set(id.toLowerCase(), rowOf(send, intake));
     }
   }
 
