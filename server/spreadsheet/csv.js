@@ -9,7 +9,7 @@ const LIKE_A_FORMULA = /^'*[=+\-@＝＋－＠\t\r]/;
 /** Text that a spreadsheet would run as a formula goes behind an apostrophe. */
 export const asText = (text) => (LIKE_A_FORMULA.test(text) ? `'${text}` : text);
 
-const fromText = (cell) => (LIKE_A_FORMULA.test(cell) ? cell.replace(/^'/, '') : cell);
+export const fromText = (cell) => (LIKE_A_FORMULA.test(cell) ? cell.replace(/^'/, '') : cell);
 
 // Counting marks would be misled by a title or by decimal commas, so the header row decides.
 function delimiterOf(text) {

@@ -3,11 +3,13 @@ import { basename } from 'node:path';
 import { parse } from 'csv-parse';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
 import { fail } from '#core/errors.js';
 import { reversed } from '#core/journal/lines.js';
 import { decimal, fixed } from '#core/money.js';
 import { commit } from '../../db/commit.js';
+import { fromText } from '../../spreadsheet/csv.js';
 import { differenceOf, linesOf, sourceOf } from '../entries.js';
 import { CSV_LAYOUTS } from './csv.js';
 
@@ -38,7 +40,7 @@ async function* entriesInFile(path, base) {
         if (entry) yield entry;
         entry = { reference: row.reference, lines: [] };
       }
-      entry.lines.push(lineFrom(row, base));
+      entry.lines.push(lineFrom(mapValues(row, fromText), base));
     }
     if (entry) yield entry;
   } catch {
