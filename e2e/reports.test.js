@@ -17,16 +17,16 @@ async function seeSales(phone, total, coverage) {
 
 /** The page that `act` sends to the browser's print dialog. */
 async function printedBy({ page }, act) {
-  const printing = page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        const catchPrint = ({ target }) =>
-          (target.contentWindow.print = () => resolve(target.srcdoc));
-        document.addEventListener('load', catchPrint, { capture: true, once: true });
-      }),
-  );
+  await page.evaluate(() => {
+    function catchPrint({ target: { contentWindow, srcdoc } }) {
+      if (contentWindow) contentWindow.print = () => (window.printed = srcdoc);
+    }
+    document.addEventListener('load', catchPrint, { capture: true });
+  });
   await act();
-  return printing;
+  return eventually(
+    async () => (await page.evaluate(() => window.printed)) ?? assert.fail('Nothing was printed.'),
+  );
 }
 
 browserTest(
@@ -50,9 +50,10 @@ browserTest(
     await phone.choose('Detailed');
     await seeSales(phone, '69.90', 'both');
 
+    await phone.offline();
+    await seeSales(phone, '69.90', 'phone');
     const html = await printedBy(phone, () => phone.tap('Export PDF'));
     const paper = await phone.page.context().newPage();
-    await paper.goto(`${server.url}/health`);
     const { pdf, text } = await printOut(paper, { html, widthMm: 297 });
     assert.match(pdf, /^%PDF-.*IBMPlexSansArabic/s);
     assert.match(
@@ -61,8 +62,6 @@ browserTest(
     );
     await paper.close();
 
-    await phone.offline();
-    await seeSales(phone, '69.90', 'phone');
     await phone.choose('Settlements');
     await phone.see('Nothing to report');
     assert.ok(await phone.find('button', 'Export PDF').isDisabled());

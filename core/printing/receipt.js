@@ -13,16 +13,15 @@ const unsigned = (amount) => amount.replace('-', '');
 
 function wordsFor(invoice, company, { t, language }) {
   const languages = uniq([language, company.vatNumber ? TAX_LANGUAGE : language]);
-  const required = (key, params) =>
-    languages.map((locale) => t(`print.${key}`, { ...params, locale }));
+  const required = (key) => languages.map((locale) => t(`print.${key}`, { locale }));
   const nameIn = (role, wanted) => invoice.names?.[role]?.[wanted] ?? invoice.names?.[role]?.en;
   return {
     required,
     named: (role) => nameIn(role, language),
     requiredName: (role) => uniq(languages.map((each) => nameIn(role, each))).join('\n'),
-    requiredLabel(key, params) {
-      const [label, note] = required(key, params);
-      return { label, note: note && isolated(note) };
+    requiredLine(key, value) {
+      const [label, note] = required(key);
+      return { label, note: note && isolated(note), value };
     },
   };
 }
@@ -30,10 +29,10 @@ function wordsFor(invoice, company, { t, language }) {
 function identityLines(invoice, { sheet, company, words, locale: { t, code, dateTime } }) {
   const original = invoice.reversesId && sheet.invoices.find(({ id }) => id === invoice.reversesId);
   return [
-    { ...words.requiredLabel('number'), value: invoice.number && code(invoice.number) },
-    { ...words.requiredLabel('date'), value: dateTime(invoice.createdAt) },
-    { ...words.requiredLabel('vatNumber'), value: company.vatNumber && code(company.vatNumber) },
-    { ...words.requiredLabel('reverses'), value: original && code(original.number) },
+    words.requiredLine('number', invoice.number && code(invoice.number)),
+    words.requiredLine('date', dateTime(invoice.createdAt)),
+    words.requiredLine('vatNumber', company.vatNumber && code(company.vatNumber)),
+    words.requiredLine('reverses', original && code(original.number)),
     { label: t('common.meter'), value: words.named('meter') },
     { label: t('common.employee'), value: words.named('employee') },
     { label: t('common.customer'), value: words.named('customer') },
@@ -46,7 +45,8 @@ function saleSections(invoice, { base, company, words, locale }) {
   if (!invoice.total) return [];
   const { code, number, litres, price, money, moneyIn } = locale;
   const rate = code(`${number(decimal(invoice.taxRate ?? 0).times(100))}%`);
-  const line = (key, value) => ({ ...words.requiredLabel(key, { rate }), value });
+  const line = words.requiredLine;
+  const tax = line(company.vatNumber ? 'vat' : 'tax', money(invoice.tax, base));
   return [
     section([
       line('product', words.requiredName('product')),
@@ -55,7 +55,7 @@ function saleSections(invoice, { base, company, words, locale }) {
     ]),
     section([
       line('net', money(invoice.net, base)),
-      line(company.vatNumber ? 'vat' : 'tax', money(invoice.tax, base)),
+      { ...tax, label: `${tax.label} ${rate}` },
       { ...line('total', moneyIn(invoice.total, base)), strong: true },
     ]),
   ];

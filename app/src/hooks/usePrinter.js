@@ -1,6 +1,5 @@
 import { fail } from '@fuel-station/core/errors.js';
-import { printDocument, savePdf } from '../services/print';
-import { printFonts } from '../services/printFonts';
+import { printDocument, printFonts, savePdf } from '../services/print';
 import { useAction } from './useAction';
 import { useDialog } from './useDialog';
 import { useLocale } from './useLocale';

@@ -1,16 +1,17 @@
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { fontReader } from './printFonts';
 
 const POINTS_PER_MM = 72 / 25.4;
 const CANCELLED_ON_IOS = 'ERR_PRINT_INCOMPLETE';
 
 const points = (mm) => Math.round(mm * POINTS_PER_MM);
 
-export async function fontUrlOf(asset) {
+export const printFonts = fontReader(async (asset) => {
   const { localUri } = await asset.downloadAsync();
   return `data:font/ttf;base64,${await new File(localUri).base64()}`;
-}
+});
 
 async function pdfOf({ name, html, widthMm, heightMm }) {
   // Without `textZoom`, Android enlarges the page's text with the phone's font size.

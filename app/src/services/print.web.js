@@ -1,5 +1,17 @@
-// A page printed from the browser can load the font from where the app has it.
-export const fontUrlOf = async (asset) => new URL(asset.uri, window.location.href).href;
+import noop from 'lodash/noop';
+import { fontReader } from './printFonts';
+
+export const printFonts = fontReader(async (asset) => {
+  const font = await (await fetch(asset.uri)).blob();
+  return new Promise((resolve) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result);
+    reader.readAsDataURL(font);
+  });
+});
+
+// Now, since the network may be gone by the first print. That print tries again if this fails.
+printFonts().catch(noop);
 
 let frame;
 

@@ -1,19 +1,15 @@
-import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
-import { IBMPlexSansArabic_700Bold } from '@expo-google-fonts/ibm-plex-sans-arabic/700Bold';
 import { Asset } from 'expo-asset';
-import { fontUrlOf } from './print';
+import { fonts } from '../styles/theme';
+import { FONT_FILES } from './fonts';
 
 const FACES = [
-  [400, IBMPlexSansArabic_400Regular],
-  [700, IBMPlexSansArabic_700Bold],
+  [400, FONT_FILES[fonts.regular]],
+  [700, FONT_FILES[fonts.bold]],
 ];
 
-let fonts;
-
-/** The bundled font as printed pages take it. It is read once. */
-export async function printFonts() {
-  fonts ??= await Promise.all(
-    FACES.map(async ([weight, face]) => ({ weight, url: await fontUrlOf(Asset.fromModule(face)) })),
-  );
-  return fonts;
+/** Gives the function that reads the bundled font as printed pages take it, and then keeps it. */
+export function fontReader(dataUrlOf) {
+  const read = async ([weight, file]) => ({ weight, url: await dataUrlOf(Asset.fromModule(file)) });
+  let faces;
+  return async () => (faces ??= await Promise.all(FACES.map(read)));
 }

@@ -25,14 +25,12 @@ const MORE_ROWS = 30;
 function Details({ columns, row }) {
   const known = columns.filter(({ field }) => !isZero(row[field] ?? 0));
   return (
-    <Grid columns={3} wideColumns={5} gap="sm">
+    <Grid gap="sm">
       {known.map(({ field, label, textIn }) => (
         <Stack key={field} gap="none">
-          <Text variant="caption" color={colors.text}>
+          <Text variant="caption">{label}</Text>
+          <Text variant="label" tone={toneOf(field, row) ?? 'neutral'}>
             {textIn(row)}
-          </Text>
-          <Text variant="caption" tone={toneOf(field, row)}>
-            {label}
           </Text>
         </Stack>
       ))}
