@@ -43,6 +43,7 @@ async function closeAndSettle(supervisor) {
   await closeShift(supervisor, { '1A': '1030' });
   await supervisor.fill(drawerLabel(supervisor), '60');
   await seeResult(supervisor, 'shortage', '9.90');
+  await supervisor.gone(supervisor.t('settlement.awaited.title'));
   await post(supervisor);
 }
 
