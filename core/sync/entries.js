@@ -18,8 +18,11 @@ export const entriesOf = (sheet) => [
   ),
 ];
 
-const versionOf = ({ record: { id, revision, state, closing, authorId, edits } }) =>
-  [id, revision, state, closing, authorId, edits?.at(-1)?.at].join();
+// Whatever can differ between two copies of one revision, and the edit that tells revisions apart.
+const VERSION = ['id', 'revision', 'state', 'closing', 'closedAt', 'postedAt', 'authorId', 'flags'];
+
+const versionOf = ({ record }) =>
+  [...VERSION.map((field) => record[field]), record.edits?.at(-1)?.at].join();
 
 /** Equal for two copies of a sheet that hold the same versions of the same records. */
 export const fingerprintOf = (sheet) => derivedId(entriesOf(sheet).map(versionOf).sort().join());

@@ -60,9 +60,11 @@ const FIXES = {
     apply: (phone, { tx }, { unproven, ...item }) => tx.enqueue(inOwnName(phone, item)),
   },
   discard: {
-    fits: (item) =>
+    // Neither a shift nor its first readings can go, since its sales rest on them.
+    fits: (item, store) =>
       !item.theirs &&
       item.entity !== 'shifts' &&
+      store.get(item.entity, item.entityId).startedBy !== 'shift' &&
       (item.unproven || refusedFor(item, 'alreadySettled')),
     apply: discard,
   },

@@ -63,6 +63,10 @@ async function checkPhone({ code, store }, sheets) {
 /** Each meter's readings run from its first value on, with no litre left out or claimed twice. */
 function checkMeters(sheets) {
   const readings = sheets.flatMap((sheet) => sheet.readings);
+  assert.ok(
+    readings.every(({ closing }) => closing),
+    'a reading could not be closed',
+  );
   const pumping = readings.filter(({ opening, closing }) => opening !== closing);
   for (const [meterId, own] of Object.entries(groupBy(pumping, 'meterId'))) {
     let reached = master.get('meters', meterId).lastReading;

@@ -40,13 +40,10 @@ export function pump({ meters }, meterId, qty) {
 const trueClosings = ({ meters }, { readings }) =>
   Object.fromEntries(readings.map(({ id, meterId }) => [id, { closing: meters[meterId] }]));
 
-export const closeAsRead = (world, phone, sheet) =>
-  closeShift(phone, sheet.shift.id, { closings: trueClosings(world, sheet) });
-
 /** Takes uninvoiced litres as meter sales, accepts any other gap, and counts a little over or short. */
-export async function settleEmployee({ dice }, phone, shift, employeeId) {
+export async function settleEmployee({ dice }, phone, shift, employeeId, countsAgain = false) {
   const { employee, statement, settlement, state } = await viewOf(phone, shift, employeeId);
-  if (state === 'nothingToSettle' || (state === 'posted' && !dice.chance(0.1))) return;
+  if (state === 'nothingToSettle' || (state === 'posted' && !countsAgain)) return undefined;
   const blank = { ...(settlement ? revisionForm(settlement) : BLANK_FORM), gaps: {}, drawers: {} };
   const form = employee.lines
     .filter(({ flagged, gapQty }) => flagged && gapQty.startsWith('-'))
@@ -62,7 +59,7 @@ export async function settleEmployee({ dice }, phone, shift, employeeId) {
     currencyId,
     { amount: greatest(decimal(due).plus(dice.between(-3, 3)), 0).toFixed() },
   ]);
-  await postSettlement(phone, shift.id, employeeId, {
+  return postSettlement(phone, shift.id, employeeId, {
     ...form,
     drawers: Object.fromEntries(drawers),
     reason: 'counted again',
@@ -120,7 +117,9 @@ export const ANYONE = {
 };
 
 export const SUPERVISOR = {
-  close: atThePumps((world, phone, { sheet }) => closeAsRead(world, phone, sheet)),
+  close: atThePumps((world, phone, { sheet, shift }) =>
+    closeShift(phone, shift.id, { closings: trueClosings(world, sheet) }),
+  ),
   moveCash: atThePumps(({ dice }, phone, { shift }) =>
     move(phone, shift, dice.pick(['float', 'drop', 'expense']), `${dice.between(5, 50)}`),
   ),
@@ -150,8 +149,9 @@ export const SUPERVISOR = {
     receipts.set(invoice.id, await voidInvoice(phone, shift.id, form));
   }),
   settle: inTheOffice(async (world, phone, { shift, sheet }) => {
-    for (const { employeeId } of sheet.readings)
-      await settleEmployee(world, phone, shift, employeeId);
+    for (const { employeeId } of sheet.readings) {
+      await settleEmployee(world, phone, shift, employeeId, world.dice.chance(0.1));
+    }
   }),
   correctClosing: inTheOffice(async ({ dice }, phone, { shift, sheet }) => {
     const reading = dice.pick(

@@ -136,6 +136,13 @@ test('where the stale one reached the server first, the earlier litres stay with
   assert.deepEqual(await join(), [['open', 'e2 1000–1120', 'e1 1120–', 2]]);
 });
 
+test('litres from before the first shift’s opening are kept', async (t) => {
+  const { a, b, later, open, join } = await twoPhones(t);
+  await open(b);
+  await later(openAt(a, '1120'));
+  assert.deepEqual(await join(), [['open', 'e2 1000–1120', 'e1 1120–', 1]]);
+});
+
 test('the shift after the second follows the joined one, also in a correction', async (t) => {
   const { a, b, later, open, join } = await twoPhones(t);
   const first = await open(a);

@@ -4,6 +4,7 @@ import { newRecord, putAndQueue, revisedRecord } from '../../phone/phone.js';
 import { stretchesOf } from '../../shifts/meters.js';
 import { holdsTest } from '../dial.js';
 import { isUnproven } from '../queue.js';
+import { leadingReadings } from './leading.js';
 import { joinedIdOf } from './litres.js';
 
 /** Test litres stay with their reading, or else go to the newest one that ran so many. */
@@ -25,12 +26,14 @@ function placeTestLitres(phone, second, readings) {
 export function joinReadings(phone, tx, { second, hosts, home, plan }) {
   const { added = [], ended = [], revised = [] } = plan;
   const before = hosts.flatMap((host) => host.readings);
+  const copies = [
+    ...leadingReadings(second, hosts[0]),
+    ...added.map((reading) => ({ ...reading, shiftId: home.shift.id })),
+  ];
   const written = [
     ...revised.map(({ reading, changes }) => revisedRecord(phone, reading, changes)),
     ...ended,
-    ...added.map(({ revision, baseRevision, edits, testQty, ...reading }) =>
-      newRecord(phone, { ...reading, shiftId: home.shift.id }),
-    ),
+    ...copies.map(({ revision, baseRevision, edits, testQty, ...copy }) => newRecord(phone, copy)),
   ];
   const readings = new Map([...before, ...written].map((reading) => [reading.id, reading]));
   placeTestLitres(phone, second, readings);
