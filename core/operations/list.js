@@ -1,4 +1,5 @@
 import findLastIndex from 'lodash/findLastIndex.js';
+import noop from 'lodash/noop.js';
 import { lookUpOnServer } from './onServer.js';
 import { createQuery } from './query.js';
 
@@ -68,7 +69,7 @@ export function createOperationList({ store, get, pause }, filters) {
       publish({ operations: allFound() });
     }
 
-    digestOf ??= await store.loadDigests();
+    digestOf ??= query.usesDigests ? await store.loadDigests() : noop;
     for (const { id } of query.shiftsToRead(digestOf).filter((shift) => !byShift.has(shift.id))) {
       if (isEnough()) return { hasMore: true, isPageFull: true };
       const sheet = await store.readSheet(id);

@@ -54,6 +54,7 @@ export function createQuery(store, filters) {
 
   return {
     isSearch: Boolean(search),
+    usesDigests: Boolean(search || employeeId) || OWN_STATES.includes(syncState),
     reachesServer: entities.length > 0 && ![...QUEUED_STATES, 'draft'].includes(syncState),
 
     /** The phone's shifts that are worth reading, newest first. */
