@@ -53,8 +53,11 @@ export function followPrevious(reading, stretches, context) {
 /** The stored readings that move because `reading` no longer closes at `formerClosing`. */
 export function carryForward(reading, formerClosing, stretches, context) {
   if (reading.closing === formerClosing) return [];
+  // Moved back from where another stretch ends, it would claim that one's litres too.
+  const endsAt = (value) =>
+    stretches.some((one) => one.id !== reading.id && pumped(one) && one.closing === value);
   const copiedIt = ({ opening, previousId, openingReason }) =>
-    opening === formerClosing || (previousId && !openingReason);
+    opening === formerClosing || (previousId && !openingReason && !endsAt(opening));
   const later = stretches.slice(stretches.findIndex(({ id }) => id === reading.id) + 1);
   return later
     .filter((next) => previousOf(next, stretches)?.id === reading.id && copiedIt(next))
