@@ -39,11 +39,24 @@ export async function entriesWhere(db, valuesByColumn) {
   return rows.map(entryFrom);
 }
 
+/** The part of a span of positions in which its dates lie, so that a day costs no whole year. */
+async function narrowed(db, { after, through, from, to }) {
+  if (!from && !to) return { after, through };
+  const { first, last } = await db
+    .selectFrom('journalEntries')
+    .select(({ fn }) => [fn.min('position').as('first'), fn.max('position').as('last')])
+    .$if(from, (query) => query.where('date', '>=', from))
+    .$if(to, (query) => query.where('date', '<=', to))
+    .executeTakeFirst();
+  return { after: Math.max(after, (first ?? 0) - 1), through: Math.min(through, last ?? 0) };
+}
+
 /**
  * The entries after one position and through another, some at a time. No read is long however few
  * entries match, and the phones are served in between.
  */
-export async function* journalPages(db, { after, through, ...filters }) {
+export async function* journalPages(db, filters) {
+  const { after, through } = await narrowed(db, filters);
   for (let start = after; start < through; start += POSITIONS_PER_READ) {
     const rows = await journalOf(db, filters)
       .select(COLUMNS)

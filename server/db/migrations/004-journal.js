@@ -17,6 +17,7 @@ export async function up(db) {
     .execute();
   const index = (name) => db.schema.createIndex(name).on('journalEntries');
   await index('journalByCompany').columns(['companyId', 'position']).execute();
+  await index('journalByDate').columns(['date', 'position']).execute();
   // Led by the shift, a batch writes a few of its pages. By random ids it would write them all.
   await index('journalBySource').columns(['shiftId', 'source']).execute();
 }
