@@ -9,6 +9,12 @@ import { needsFix, pendingAgain } from './queue.js';
 
 const refusedFor = (item, ...codes) => needsFix(item) && codes.includes(item.lastError.code);
 
+// A cashier's opening may follow a reading that went in a join. A supervisor's needs none.
+const awaitsLostReading = ({ entity, lastError }, store) =>
+  entity === 'readings' &&
+  lastError?.params.entity === 'readings' &&
+  !store.get('readings', lastError.params.id);
+
 const inOwnName = ({ user }, item) => ({ ...pendingAgain(item), authorId: user.id });
 
 const itemsOfShift = ({ store }, { shiftId }) =>
@@ -51,7 +57,8 @@ const FIXES = {
     apply: keepTheirs,
   },
   resend: {
-    fits: ({ status, unproven }) => status === 'refused' && !unproven,
+    fits: (item, store) =>
+      !item.unproven && (item.status === 'refused' || awaitsLostReading(item, store)),
     apply: (phone, { tx }, item) => tx.enqueue(inOwnName(phone, item)),
   },
   // For a record from a file whose own phone is lost: a supervisor answers for it.

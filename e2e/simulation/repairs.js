@@ -56,7 +56,8 @@ async function countAgain(world, phone) {
 
 async function drainQueues(world) {
   for (let round = 0; round < MAX_ROUNDS; round += 1) {
-    if (!(await fixOnEach(world)) && !(await fixOnEach(world, ['discard', 'vouch']))) return;
+    if (!(await fixOnEach(world)) && !(await fixOnEach(world, ['discard', 'vouch', 'resend'])))
+      return;
   }
 }
 

@@ -8,7 +8,7 @@ import { emptySheet, isDraft, isOpen } from '../../records/sheet.js';
 import { pendingAgain, queueIdOf } from '../queue.js';
 import { keepCountedMoney } from './counts.js';
 import { hostsFor } from './hosts.js';
-import { joinedIdOf, planLitres } from './litres.js';
+import { copyIdIn, joinedIdOf, planLitres } from './litres.js';
 import { joinReadings, relinkFollowers } from './readings.js';
 
 function sequelTo(phone, last, { revision, baseRevision, edits, ...second }, readings) {
@@ -60,7 +60,7 @@ function moveRecords({ store }, tx, joining, readings) {
   const sheetFor = sheetFinder(joining);
   const move = (entity) => (record) => {
     const shiftId = sheetFor(record).shift.id;
-    const copyId = record.readingId && joinedIdOf(record.readingId);
+    const copyId = copyIdIn(joining.plan, record.readingId);
     const readingId = readings.find((one) => one.id === copyId && one.shiftId === shiftId)?.id;
     const moved = withoutBlanks({ ...record, shiftId, readingId });
     const item = store.queueItem(queueIdOf(entity, record.id));

@@ -9,7 +9,7 @@ import { timestamp } from '../../time.js';
 import { isPast } from '../dial.js';
 
 // Derived, so that every phone that holds the second shift makes the same records of it.
-export const joinedIdOf = (id) => derivedId('joined', id);
+export const joinedIdOf = (...parts) => derivedId('joined', ...parts);
 
 const isReplacement = ({ startedBy }) => startedBy === 'replacement';
 
@@ -36,7 +36,11 @@ function lineAfter(tip, readings, { isNewMeter }, startedBy) {
   const line = [];
   for (const reading of readings) {
     const previous = line.at(-1) ?? tip;
-    const copy = { ...reading, id: joinedIdOf(reading.id) };
+    const copy = {
+      ...reading,
+      id: joinedIdOf(reading.id, previous?.id, startedBy),
+      sourceId: reading.id,
+    };
     if (previous) {
       copy.previousId = previous.id;
       copy.recordedAt = max([reading.recordedAt, endingAfterStart(previous).closedAt]);
@@ -60,17 +64,14 @@ const planSequel = (meters) => ({
 });
 
 /** It was the host that opened late, at stale readings: the second's readings go in front. */
-const planPrelude = (meters) => ({
-  place: 'first',
-  added: meters.flatMap((meter) => lineAfter(undefined, meter.own, meter)),
-  revised: meters.map(({ own, claimed: [reading] }) => {
-    const { id, closing } = own.at(-1);
-    return {
-      reading,
-      changes: { opening: closing, previousId: joinedIdOf(id), startedBy: 'handover' },
-    };
-  }),
-});
+function planPrelude(meters) {
+  const lines = meters.map((meter) => lineAfter(undefined, meter.own, meter));
+  const revised = meters.map(({ claimed: [reading] }, index) => {
+    const { id, closing } = lines[index].at(-1);
+    return { reading, changes: { opening: closing, previousId: id, startedBy: 'handover' } };
+  });
+  return { place: 'first', added: lines.flat(), revised };
+}
 
 /** They ran side by side: the last host takes the readings that the second took beyond its own. */
 function planOverlap(meters) {
@@ -114,7 +115,8 @@ export function planLitres(second, hosts) {
   const meterIds = uniq(second.readings.map(({ meterId }) => meterId));
   const meters = meterIds.map((meterId) => compareMeter(meterId, second, hosts));
 
-  if (shift.closedAt <= hosts[0].shift.openedAt && meters.every(fitsInFront)) {
+  const hasPumped = second.readings.some(({ opening, closing }) => opening !== closing);
+  if (shift.closedAt <= hosts[0].shift.openedAt && hasPumped && meters.every(fitsInFront)) {
     return planPrelude(meters);
   }
   if (!isOpen(last.shift)) {
@@ -132,3 +134,7 @@ export function planLitres(second, hosts) {
     meters.some(isHostAhead);
   return hostRanOn ? { place: 'last' } : { ...planOverlap(meters), closesHost: true };
 }
+
+/** The id that one of the second's readings has after the join, if it lives on. */
+export const copyIdIn = ({ added = [] }, readingId) =>
+  added.find(({ sourceId }) => sourceId === readingId)?.id;

@@ -5,12 +5,12 @@ import { stretchesOf } from '../../shifts/meters.js';
 import { holdsTest } from '../dial.js';
 import { isUnproven } from '../queue.js';
 import { leadingReadings } from './leading.js';
-import { joinedIdOf } from './litres.js';
+import { copyIdIn } from './litres.js';
 
 /** Test litres stay with their reading, or else go to the newest one that ran so many. */
-function placeTestLitres(phone, second, readings) {
+function placeTestLitres(phone, { second, plan }, readings) {
   for (const tested of second.readings.filter(({ testQty }) => testQty)) {
-    const copy = readings.get(joinedIdOf(tested.id));
+    const copy = readings.get(copyIdIn(plan, tested.id));
     // Their own phone adds those from a file, and they must be added once.
     if (!copy && isUnproven(phone.store, 'readings', tested)) continue;
     const totalOn = (reading) => litres(decimal(tested.testQty).plus(reading.testQty ?? 0));
@@ -28,7 +28,7 @@ export function joinReadings(phone, tx, { second, hosts, home, plan }) {
   const before = hosts.flatMap((host) => host.readings);
   const copies = [
     ...leadingReadings(second, hosts[0]),
-    ...added.map((reading) => ({ ...reading, shiftId: home.shift.id })),
+    ...added.map(({ sourceId, ...reading }) => ({ ...reading, shiftId: home.shift.id })),
   ];
   const written = [
     ...revised.map(({ reading, changes }) => revisedRecord(phone, reading, changes)),
@@ -36,7 +36,7 @@ export function joinReadings(phone, tx, { second, hosts, home, plan }) {
     ...copies.map(({ revision, baseRevision, edits, testQty, ...copy }) => newRecord(phone, copy)),
   ];
   const readings = new Map([...before, ...written].map((reading) => [reading.id, reading]));
-  placeTestLitres(phone, second, readings);
+  placeTestLitres(phone, { second, plan }, readings);
   for (const reading of readings.values()) {
     if (!before.includes(reading)) putAndQueue(phone, tx, 'readings', reading);
   }
