@@ -36,12 +36,12 @@ async function workMorning(phone, named) {
 for (const language of ['en', 'ar']) {
   async function settleMorning({ server, newPhone }) {
     const phone = await newPhone({ as: 'supervisor', language });
-    const { t, litres, money, moneyIn } = phone.locale;
+    const { t, litres, money, moneyIn, inOneLine } = phone.locale;
     const named = await namesFor(phone, server);
     await phone.offline();
     await workMorning(phone, named);
 
-    await phone.see(`${litres('1685.623')} · ${moneyIn('3927.50')}`);
+    await phone.see(inOneLine([litres('1685.623'), moneyIn('3927.50')]));
     await takeMeterSales(phone);
     await phone.fill(t('settlement.slips.network'), language === 'ar' ? '١١٦٥' : '1165');
     const saleType = (kind, total) =>

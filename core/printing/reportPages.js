@@ -1,5 +1,4 @@
 import sumBy from 'lodash/sumBy.js';
-import { inOneLine } from './bidi.js';
 import { documentOf, LARGEST_SCALE, markup } from './html.js';
 import {
   CHART,
@@ -75,7 +74,7 @@ export async function reportDocument(view, { printedBy, onProgress, locale, font
   const fitsUpright = tables.every(({ wantedEm }) => wantedEm <= usableEm(PORTRAIT.widthMm));
   const paper = fitsUpright ? PORTRAIT : LANDSCAPE;
 
-  const heading = inOneLine([view.company, view.title, printedBy]);
+  const heading = locale.inOneLine([view.company, view.title, printedBy]);
   const widthEm = usableEm(paper.widthMm);
   const headingEm = LINE * linesOf(heading, (3 / 4) * widthEm);
   const room = { step, widthEm, heightEm: usableEm(paper.heightMm) - headingEm };

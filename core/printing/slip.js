@@ -53,16 +53,19 @@ function meterSection(meterLine, settlement, { sheet, master, locale }) {
   );
 }
 
-function salesSection({ types }, { base, locale: { t, money }, inBase }) {
+function salesSection({ types }, { base, locale: { t, money, currency: signOf }, inBase }) {
   const byType = SALE_TYPES.map((kind) => ({
     label: t(`common.saleTypes.${kind}`),
     value: money(types[kind].sales, base),
   }));
   const total = totalOf(Object.values(types), 'sales', base.decimals);
-  return section([...byType, inBase.total('total', total)], t('slip.sales', { code: base.code }));
+  return section(
+    [...byType, inBase.total('total', total)],
+    t('slip.sales', { code: signOf(base) }),
+  );
 }
 
-function cashSection(cash, { master, locale: { t, money, signedMoney } }) {
+function cashSection(cash, { master, locale: { t, money, signedMoney, currency: signOf } }) {
   const currency = master.need('currencies', cash.currencyId);
   const { line, plus, minus } = linesIn((value) => money(value, currency), t);
   return section(
@@ -75,7 +78,7 @@ function cashSection(cash, { master, locale: { t, money, signedMoney } }) {
       line('counted', cash.drawer),
       { label: t('slip.difference'), value: signedMoney(cash.difference, currency) },
     ],
-    t('slip.cash', { code: currency.code }),
+    t('slip.cash', { code: signOf(currency) }),
   );
 }
 

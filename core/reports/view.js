@@ -1,5 +1,4 @@
 import { decimal } from '../money.js';
-import { inOneLine } from '../printing/bidi.js';
 import { cellText, isFigure, periodText, toneOf } from './cells.js';
 import { addsAcrossRows } from './fields.js';
 import { reportContext, reportFor } from './fold.js';
@@ -10,7 +9,7 @@ import { trendOf } from './trend.js';
 export function describeFilters({ from, to, shift, ...query }, { master, locale }) {
   const { t } = locale;
   const say = (field, row = query) => cellText(field, row, { master, locale });
-  const place = inOneLine([
+  const place = locale.inOneLine([
     say('branchId') || t('reports.allBranches'),
     say('pointId'),
     shift && t('reports.shiftOf', { time: say('openedAt', shift) }),

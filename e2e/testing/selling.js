@@ -6,7 +6,8 @@ async function typePayment(phone, { method, currency, amount, serial }, line) {
   if (line > 1) await phone.tap(phone.t('sale.addPayment'));
   if (method && line > 1) await phone.select(onLine(phone, 'method', line), method);
   else if (method) await phone.choose(method);
-  if (currency) await phone.select(onLine(phone, 'currency', line), currency);
+  if (currency)
+    await phone.select(onLine(phone, 'currency', line), phone.locale.currency({ code: currency }));
   if (amount) await phone.fill(onLine(phone, 'amount', line), amount);
   if (serial) await phone.fill(onLine(phone, 'serial', line), serial);
 }

@@ -6,7 +6,7 @@ export const METERS = ['1A', '1B', '1C', '2A', '2B', '2C'];
 export const onMeter = (phone, key, meter) => `${phone.t(key)} ${phone.locale.code(meter)}`;
 
 export const meterChoice = (phone, meter, role = 'radio') =>
-  phone.page.getByRole(role, { name: `${phone.locale.code(meter)} · ` });
+  phone.page.getByRole(role, { name: new RegExp(`^\\p{Cf}*${meter}\\b`, 'u') });
 
 /** Gives a function from a master row's English name to its name in the phone's language. */
 export async function namesFor(phone, server) {
@@ -37,8 +37,10 @@ export async function openShift(phone, { point, team = [], openings = {} } = {})
 /** From anywhere to the first open shift's screen. */
 export async function showShift(phone) {
   await phone.open('Shifts');
-  const name = ` · ${phone.t('common.shiftStates.open')} · `;
-  await phone.page.getByRole('button', { name }).first().click();
+  await phone
+    .text(phone.t('common.shiftStates.open'), phone.page.getByRole('button'))
+    .first()
+    .click();
   await phone.at(phone.t('common.shift'));
 }
 

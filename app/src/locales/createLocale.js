@@ -7,7 +7,9 @@ import { FALLBACK_LANGUAGE } from './translations.js';
 
 const NUMBER = /^[-+]?\d+(\.\d+)?$/;
 const DAY = /^\d{4}-\d\d-\d\d$/;
-const ARABIC_SIGNS = { ...[...'٠١٢٣٤٥٦٧٨٩'], '.': '٫', ',': '٬' };
+const RIGHT_TO_LEFT = /[\u0590-\u08FF]/;
+// Thousands are parted by a space, since their own sign can hardly be told from the decimal one.
+const ARABIC_SIGNS = { ...[...'٠١٢٣٤٥٦٧٨٩'], '.': '٫', ',': '\u00A0' };
 
 const grouped = (text) => text.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 
@@ -16,7 +18,8 @@ const grouped = (text) => text.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d
  * and `timeZone` the branch's.
  */
 export function createLocale(translations, { language, digits, currency: base, timeZone }) {
-  const { direction, dateFormat, timeFormat, currencySigns } = translations[language].language;
+  const { direction, dateFormat, timeFormat, separator, currencySigns } =
+    translations[language].language;
   const i18n = new I18n(translations, {
     locale: language,
     defaultLocale: FALLBACK_LANGUAGE,
@@ -61,6 +64,15 @@ export function createLocale(translations, { language, digits, currency: base, t
   const signOf = (currency) => currencySigns[currency.code] ?? currency.code;
   const name = (row) => nameOf(row, language);
 
+  /** Where scripts may mix, each part is isolated, so that no name reorders its neighbours. */
+  function inOneLine(texts) {
+    const parts = texts.filter(Boolean);
+    const line = parts.join(separator);
+    if (parts.length < 2 || !RIGHT_TO_LEFT.test(line)) return line;
+    const opening = direction === 'rtl' ? '\u2067' : '\u2068';
+    return parts.map((part) => `${opening}${part}\u2069`).join(separator);
+  }
+
   function reason(error) {
     if (translations[FALLBACK_LANGUAGE].errors[error.code]) {
       return t(`errors.${error.code}`, error.params);
@@ -90,7 +102,8 @@ export function createLocale(translations, { language, digits, currency: base, t
     years: ({ start, end }) =>
       [...new Set([start, end].map((day) => formatted(day, 'YYYY')))].join('/'),
     name,
-    options: (rows) => rows.map((row) => ({ value: row.id, label: name(row) })),
+    options: (rows, labelOf = name) => rows.map((row) => ({ value: row.id, label: labelOf(row) })),
+    inOneLine,
     reason,
   };
 }

@@ -23,10 +23,16 @@ test('in Arabic, signs and invoice numbers keep their order', () => {
 });
 
 test('Arabic digits reach figures, dates and the numbers in a sentence', () => {
-  expect(arabicDigits.money('1234.5')).toBe('١٬٢٣٤٫٥٠');
+  expect(arabicDigits.money('1234.5')).toBe('١\u00A0٢٣٤٫٥٠');
   expect(arabicDigits.date('2026-03-09')).toBe('٢٠٢٦/٠٣/٠٩');
   const problem = { code: 'balanceLeft', params: { balance: '3.30' } };
   expect(arabicDigits.reason(problem)).toContain('٣٫٣٠');
+});
+
+test('no dot parts an Arabic line, where it would read as a zero', () => {
+  expect(english.inOneLine(['1A', undefined, 'Diesel'])).toBe('1A · Diesel');
+  expect(arabicDigits.inOneLine(['١', 'ديزل'])).toBe('\u2067١\u2069، \u2067ديزل\u2069');
+  expect(JSON.stringify(TRANSLATIONS.ar)).not.toContain('·');
 });
 
 test('an instant shows on the branch’s clock', () => {

@@ -5,7 +5,7 @@ import { useLocale, useMaster } from '..';
 /** The words for a shift's point, meters and people, in the user's language. */
 export function useShiftNames() {
   const master = useMaster();
-  const { name, code, options } = useLocale();
+  const { name, code, options, inOneLine } = useLocale();
   const nameIn = (table) => (id) => name(master.get(table, id));
   const meter = (id) => code(nameIn('meters')(id));
   const product = nameIn('products');
@@ -14,7 +14,7 @@ export function useShiftNames() {
     product,
     point: nameIn('points'),
     employee: nameIn('employees'),
-    nozzle: ({ meterId, productId }) => `${meter(meterId)} · ${product(productId)}`,
+    nozzle: ({ meterId, productId }) => inOneLine([meter(meterId), product(productId)]),
     /** Labels for a field that stands once a meter, so that a screen reader tells them apart. */
     labelsOn: (meterId) => (label) => ({ label, accessibilityLabel: `${label} ${meter(meterId)}` }),
     /** The branch's employees as options, with the shift's own team first. */

@@ -71,7 +71,7 @@ export function useRecordFacts() {
       record[field] === undefined ? undefined : (words[field] ?? String)(record[field]);
     const [naming, ...others] = FIELDS[entity];
     return {
-      title: `${kind} · ${valueOf(naming)}`,
+      title: locale.inOneLine([kind, valueOf(naming)]),
       headline: valueOf(HEADLINES[entity]),
       facts: [...others, 'edits'].map((field) => ({
         label: locale.t(`sync.fields.${field}`),

@@ -1,12 +1,11 @@
 import { SYNC_STATES } from '@fuel-station/core/operations/query.js';
-import { inOneLine } from '@fuel-station/core/printing/bidi.js';
 import { Button, DateField, Dropdown, Inline, Stack } from '../../components';
 import { useLocale } from '../../hooks';
 import { useFilterChoices } from '../../hooks/reports/useReportFilters';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
 
 export function FilterFields({ filters, isNarrowed, choose, clear }) {
-  const { t, options, dateTime } = useLocale();
+  const { t, options, dateTime, inOneLine } = useLocale();
   const names = useShiftNames();
   const { points, shifts, employees } = useFilterChoices(filters);
 

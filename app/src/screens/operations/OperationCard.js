@@ -1,4 +1,3 @@
-import { inOneLine } from '@fuel-station/core/printing/bidi.js';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, IconButton, Inline, Stack, SyncPill, Text } from '../../components';
@@ -35,6 +34,7 @@ function Actions({ actions }) {
 export const OperationCard = memo(function OperationCard({ operation, startsShift, actionsOf }) {
   const { entity, record, shift, at, syncState } = operation;
   const locale = useLocale();
+  const { inOneLine } = locale;
   const master = useMaster();
   const names = useShiftNames();
   const words = useSettlementWords();

@@ -26,12 +26,7 @@ function Figures({ reading }) {
             note={noteOf(reading.closedAt, reading.closingReason)}
             value={number(reading.closing)}
           />
-          <Row
-            strong
-            tone="accent"
-            label={t('shift.metered')}
-            value={litres(meteredQty(reading))}
-          />
+          <Row strong tone="accent" label={t('slip.metered')} value={litres(meteredQty(reading))} />
         </>
       )}
       {reading.testQty && (

@@ -31,7 +31,7 @@ export const SUMMARIES = {
     return {
       title,
       details: [product, t('shift.ran', { opening, closing: number(reading.closing) })],
-      label: [t('shift.metered')],
+      label: [t('slip.metered')],
       figure: litres(meteredQty(reading)),
     };
   },

@@ -1,4 +1,3 @@
-import { inOneLine } from '@fuel-station/core/printing/bidi.js';
 import { cellText } from '@fuel-station/core/reports/cells.js';
 import { describeFilters } from '@fuel-station/core/reports/view.js';
 import { useState } from 'react';
@@ -21,7 +20,7 @@ import { colors, space } from '../../styles/theme';
 export function FilterFields({ filters, periods, change }) {
   const locale = useLocale();
   const master = useMaster();
-  const { t, name, options } = locale;
+  const { t, name, options, inOneLine } = locale;
   const { branches, points, shifts, employees } = useFilterChoices(filters);
 
   const say = (field, row) => cellText(field, row, { master, locale });

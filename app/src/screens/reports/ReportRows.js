@@ -1,5 +1,4 @@
 import { isZero } from '@fuel-station/core/money.js';
-import { inOneLine } from '@fuel-station/core/printing/bidi.js';
 import { toneOf } from '@fuel-station/core/reports/cells.js';
 import partition from 'lodash/partition';
 import { Fragment, useState } from 'react';
@@ -39,6 +38,7 @@ function Details({ columns, row }) {
 }
 
 function ReportRow({ row, rank, share, lead, columns, startsOpen }) {
+  const { inOneLine } = useLocale();
   const [isOpen, setOpen] = useState(startsOpen);
   const [figures, words] = partition(columns, 'isFigure');
   const [name, ...about] = words.map(({ textIn }) => textIn(row));

@@ -6,7 +6,7 @@ import { useVoidDraft } from '../../hooks/sale/useVoidDraft';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
 
 export function DraftsScreen({ title, sheet, shiftId, navigation }) {
-  const { t, moneyIn, time } = useLocale();
+  const { t, moneyIn, time, inOneLine } = useLocale();
   const names = useShiftNames();
   const user = useUser();
   const voidDraft = useVoidDraft();
@@ -30,7 +30,7 @@ export function DraftsScreen({ title, sheet, shiftId, navigation }) {
           aside={<SyncPill state="draft" />}
         >
           <Row
-            label={`${names.employee(draft.employeeId)} · ${time(draft.createdAt)}`}
+            label={inOneLine([names.employee(draft.employeeId), time(draft.createdAt)])}
             value={draft.total && moneyIn(draft.total)}
           />
           {mayChangeDraft(user, draft) && (

@@ -5,7 +5,7 @@ import { useLocale, useWorkplace } from '../../hooks';
 
 /** Amount and litres. The one that was typed is kept, and the other follows from it. */
 export function FillFields({ sale, sheet, focus }) {
-  const { t, number, typed } = useLocale();
+  const { t, number, typed, currency: signOf } = useLocale();
   const { currency } = useWorkplace();
   const { form, problems } = sale;
   const { figures } = sale.review;
@@ -23,7 +23,7 @@ export function FillFields({ sale, sheet, focus }) {
   return (
     <>
       <Inline equal>
-        <NumberField suffix={currency.code} {...field('amount', figures?.total)} />
+        <NumberField suffix={signOf(currency)} {...field('amount', figures?.total)} />
         <NumberField {...field('qty', figures && plain(figures.qty))} />
       </Inline>
       <Segmented

@@ -20,8 +20,8 @@ export function MeterChoice({ sale, sheet, focus }) {
 
   function choose(meterId) {
     if (meterId !== form.meterId) sale.change({ meterId, readingId: undefined });
-    focus.moveOnFrom('meter');
   }
+  const moveOn = () => focus.moveOnFrom('meter');
 
   if (readings.length > MOST_TILES) {
     return (
@@ -33,6 +33,7 @@ export function MeterChoice({ sale, sheet, focus }) {
         problem={problems.meterId}
         hint={hint}
         onChange={choose}
+        onDone={moveOn}
       />
     );
   }
@@ -48,7 +49,10 @@ export function MeterChoice({ sale, sheet, focus }) {
             subtitle={names.product(reading.productId)}
             value={price(reading.unitPrice)}
             selected={reading.meterId === form.meterId}
-            onPress={() => choose(reading.meterId)}
+            onPress={() => {
+              choose(reading.meterId);
+              moveOn();
+            }}
           />
         ))}
       </Grid>

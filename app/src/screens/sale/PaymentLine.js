@@ -6,7 +6,7 @@ import { size } from '../../styles/theme';
 
 /** The first line's method is chosen on the tiles above it. A further line has its own list. */
 export function PaymentLine({ index, line, filled, methods, problems, focus, ...on }) {
-  const { t, number, options, typed } = useLocale();
+  const { t, number, options, typed, currency: signOf } = useLocale();
   const master = useMaster();
   const currencies = master.list('currencies', { companyId: useWorkplace().companyId });
   const { kind } = master.need('paymentMethods', line.methodId);
@@ -37,7 +37,7 @@ export function PaymentLine({ index, line, filled, methods, problems, focus, ...
           <View style={styles.currency}>
             <Dropdown
               accessibilityLabel={labelOf('currency')}
-              options={options(currencies)}
+              options={options(currencies, signOf)}
               value={line.currencyId}
               onChange={(currencyId) => on.onChange({ currencyId })}
             />

@@ -15,11 +15,6 @@ export function SaleParties({ sale, sheet, focus, children }) {
     [options, master, companyId],
   );
 
-  function chooseCustomer(customerId) {
-    sale.change({ customerId });
-    focus.moveOnFrom('customer');
-  }
-
   return (
     <>
       <Dropdown
@@ -29,7 +24,8 @@ export function SaleParties({ sale, sheet, focus, children }) {
         options={customers}
         value={sale.form.customerId}
         problem={sale.problems.customerId}
-        onChange={chooseCustomer}
+        onChange={(customerId) => sale.change({ customerId })}
+        onDone={() => focus.moveOnFrom('customer')}
       />
       {sale.limitWarning && <Notice message={sale.limitWarning} />}
       {sellsForOthers && (

@@ -33,7 +33,7 @@ function TaxCard({ onSave }) {
 }
 
 export function PhoneSettings() {
-  const { t, code } = useLocale();
+  const { t, code, inOneLine } = useLocale();
   const navigation = useNavigation();
   const { fieldOrder, syncMode, autoPrint, serverUrl } = useSettings();
   const { saveDevice } = useSaveSettings();
@@ -47,7 +47,7 @@ export function PhoneSettings() {
       <SectionTitle title={t('settings.phone')} hint={t('settings.phoneHint')} />
       <LinkCard
         title={t('settings.fieldOrder.title')}
-        value={fieldOrder.map((field) => t(`settings.fields.${field}`)).join(' · ')}
+        value={inOneLine(fieldOrder.map((field) => t(`settings.fields.${field}`)))}
         onPress={forAdmin(() => navigation.navigate('FieldOrder'))}
       />
       <TaxCard onSave={onSave} />

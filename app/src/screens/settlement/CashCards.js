@@ -7,7 +7,7 @@ import { DrawerCard } from './DrawerCard';
 export function CashCards({ count }) {
   const { shiftId, employeeId, base, figures, form, isEditing } = count;
   const navigation = useNavigation();
-  const { t } = useLocale();
+  const { t, options, currency: signOf } = useLocale();
   const { choose } = useDialog();
   const master = useMaster();
   const shownIds = union(
@@ -19,7 +19,7 @@ export function CashCards({ count }) {
     .filter(({ id }) => !shownIds.includes(id));
 
   async function addCurrency() {
-    const choices = others.map(({ id, code }) => ({ value: id, label: code, kind: 'secondary' }));
+    const choices = options(others, signOf).map((one) => ({ ...one, kind: 'secondary' }));
     const id = await choose({
       icon: 'cash-outline',
       title: t('settlement.cash.addCurrency'),

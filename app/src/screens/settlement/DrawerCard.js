@@ -7,10 +7,10 @@ import { toneOf } from './looks';
 import { NotesCounter } from './NotesCounter';
 
 function DueRows({ cash, currency, movements }) {
-  const { t, money, signedMoney } = useLocale();
+  const { t, money, signedMoney, inOneLine } = useLocale();
   const term = (kind, key, amount) => {
     const own = movements.filter((one) => one.kind === kind && one.currencyId === currency.id);
-    const note = own.flatMap((movement) => movement.note ?? []).join(' · ');
+    const note = inOneLine(own.map((movement) => movement.note));
     return (
       !isZero(amount) && <Row label={t(key)} note={note} value={signedMoney(amount, currency)} />
     );
@@ -76,7 +76,7 @@ function DrawerInput({ count, currency, total }) {
 }
 
 export function DrawerCard({ count, currency }) {
-  const { t, number, money, moneyIn, signedMoney } = useLocale();
+  const { t, number, money, moneyIn, signedMoney, currency: signOf } = useLocale();
   const cash = count.figures.currencies.find(({ currencyId }) => currencyId === currency.id);
   const isCounted = count.countedIds.includes(currency.id);
   const showsTotal = !count.isEditing || count.form.drawers[currency.id]?.isByNotes;
@@ -87,7 +87,7 @@ export function DrawerCard({ count, currency }) {
     t('settlement.cash.atRate', { amount: moneyIn(cash.differenceBase), rate: number(cash.rate) });
 
   return (
-    <Card title={t('slip.cash', { code: currency.code })}>
+    <Card title={t('slip.cash', { code: signOf(currency) })}>
       {cash && <DueRows cash={cash} currency={currency} movements={count.employee.movements} />}
       {count.isEditing && (
         <DrawerInput count={count} currency={currency} total={isCounted && cash.drawer} />

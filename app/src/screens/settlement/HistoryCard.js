@@ -6,7 +6,7 @@ import { useSettlementWords } from '../../hooks/settlement/useSettlementWords';
 import { toneOf } from './looks';
 
 export function HistoryCard({ settlement }) {
-  const { t, code, dateTime } = useLocale();
+  const { t, code, dateTime, inOneLine } = useLocale();
   const words = useSettlementWords();
   return (
     <Card title={t('settlement.history')}>
@@ -22,9 +22,7 @@ export function HistoryCard({ settlement }) {
                 {words.result(netDifference)}
               </Text>
             </Inline>
-            <Text variant="caption">
-              {[code(by), at && dateTime(at)].filter(Boolean).join(' · ')}
-            </Text>
+            <Text variant="caption">{inOneLine([code(by), at && dateTime(at)])}</Text>
             {Boolean(reason) && <Text variant="secondary">{reason}</Text>}
           </Stack>
         </Fragment>

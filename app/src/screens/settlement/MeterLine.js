@@ -21,14 +21,14 @@ function kindOfGap(line, openGaps) {
 }
 
 function Gap({ count, line }) {
-  const { t, litres, moneyIn } = useLocale();
+  const { t, litres, moneyIn, inOneLine } = useLocale();
   const names = useShiftNames();
   const explain = useGapFixes(count);
   const kind = kindOfGap(line, count.gaps);
   const tone = GAP_TONES[kind];
   const { color, tint, icon } = tones[tone];
   const title = t(`settlement.gap.kinds.${kind}`);
-  const size = `${litres(line.gapQty)} · ${moneyIn(line.gapValue)}`;
+  const size = inOneLine([litres(line.gapQty), moneyIn(line.gapValue)]);
   const look = [styles.gap, { backgroundColor: tint }];
   const content = (
     <>

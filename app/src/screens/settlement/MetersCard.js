@@ -21,7 +21,7 @@ function MeterSalesOffer({ lines, onAccept }) {
 }
 
 export function MetersCard({ count }) {
-  const { t } = useLocale();
+  const { t, inOneLine } = useLocale();
   const names = useShiftNames();
   const readingsOf = ({ meterId }) => stretchesOf(count.readings, meterId);
   const isIdle = (line) =>
@@ -34,7 +34,7 @@ export function MetersCard({ count }) {
   const footnote = (key, some) =>
     some.length > 0 && (
       <Text variant="caption">
-        {t(key, { meters: some.map(({ meterId }) => names.meter(meterId)).join(' · ') })}
+        {t(key, { meters: inOneLine(some.map(({ meterId }) => names.meter(meterId))) })}
       </Text>
     );
 

@@ -8,15 +8,15 @@ import { useShiftNames } from '../../hooks/shift/useShiftNames';
 const CHANGES_NAMED = 5;
 
 function ChangesNotice({ changes, isRevising }) {
-  const { t, code, moneyIn } = useLocale();
+  const { t, code, moneyIn, inOneLine } = useLocale();
   const master = useMaster();
   const names = useShiftNames();
 
   function subjectOf({ kind, record }) {
     if (kind === 'reading') return names.meter(record.meterId);
-    if (record.number) return `${code(record.number)} · ${moneyIn(record.total)}`;
+    if (record.number) return inOneLine([code(record.number), moneyIn(record.total)]);
     const amount = moneyIn(record.amount, master.get('currencies', record.currencyId));
-    return `${t(`shift.movements.${record.kind}`)} · ${amount}`;
+    return inOneLine([t(`shift.movements.${record.kind}`), amount]);
   }
 
   const lines = changes

@@ -32,7 +32,7 @@ function TypeTotal({ type }) {
 }
 
 function InvoiceCard({ invoice, kind, onPress }) {
-  const { t, code, language, litres, money, time } = useLocale();
+  const { t, code, language, litres, money, time, inOneLine } = useLocale();
   const names = useShiftNames();
   const payments = paymentsIn(invoice, kind);
   const amount = money(kind ? sum(payments, (payment) => payment.baseAmount) : invoice.total);
@@ -56,7 +56,7 @@ function InvoiceCard({ invoice, kind, onPress }) {
       }
       onPress={onPress}
     >
-      <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>
+      <Text variant="secondary">{inOneLine(details)}</Text>
     </Card>
   );
 }

@@ -25,14 +25,14 @@ import { STATE_LOOKS, toneOf } from './looks';
 function MemberRow({ sheet, member }) {
   const { employeeId, settlement, total } = member;
   const navigation = useNavigation();
-  const { t, moneyIn } = useLocale();
+  const { t, moneyIn, inOneLine } = useLocale();
   const words = useSettlementWords();
   const name = useShiftNames().employee(employeeId);
   const state = useStored((store) => stateOnPhone(store, sheet, employeeId, member.state));
   const stateName = t(`settlement.states.${state}`);
   return (
     <Touchable
-      label={`${name} · ${stateName}`}
+      label={inOneLine([name, stateName])}
       onPress={() => navigation.navigate('Settlement', { shiftId: sheet.shift.id, employeeId })}
       style={styles.member}
     >

@@ -6,7 +6,7 @@ import { useShiftNames } from '../../hooks/shift/useShiftNames';
 import { STATE_LOOKS } from './looks';
 
 export function TeamCard({ sheet, overview: { team, total }, chosenId, onChoose }) {
-  const { t, name, moneyIn } = useLocale();
+  const { t, name, moneyIn, inOneLine } = useLocale();
   const branch = useMaster().get('branches', sheet.shift.branchId);
   const names = useShiftNames();
   const words = useSettlementWords();
@@ -19,7 +19,7 @@ export function TeamCard({ sheet, overview: { team, total }, chosenId, onChoose 
     icon: STATE_LOOKS[states[index]].icon,
   }));
   return (
-    <Card title={`${name(branch)} · ${names.point(sheet.shift.pointId)}`}>
+    <Card title={inOneLine([name(branch), names.point(sheet.shift.pointId)])}>
       <Row
         label={t('settlement.shiftTotal')}
         note={words.hours(sheet.shift)}

@@ -59,7 +59,7 @@ function Choices({ companies, branches, fiscalYears, chosen, choose }) {
 }
 
 export function ContextScreen() {
-  const { t } = useLocale();
+  const { t, inOneLine } = useLocale();
   const { role } = useUser();
   const userName = useUserName();
   const signOut = useSignOut();
@@ -69,7 +69,7 @@ export function ContextScreen() {
   return (
     <Screen
       title={t('context.title')}
-      subtitle={`${userName} · ${t(`common.roles.${role}`)}`}
+      subtitle={inOneLine([userName, t(`common.roles.${role}`)])}
       actions={<IconButton icon="log-out-outline" label={t('home.switchUser')} onPress={signOut} />}
       onRefresh={refreshMaster}
       footer={

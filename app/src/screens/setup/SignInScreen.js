@@ -7,7 +7,7 @@ import { Logo } from './Logo';
 import { Welcome } from './Welcome';
 
 export function SignInScreen() {
-  const { t, code } = useLocale();
+  const { t, code, inOneLine } = useLocale();
   const device = useStored((store) => store.value('device'));
   const form = useSignIn();
   return (
@@ -18,7 +18,7 @@ export function SignInScreen() {
       <CredentialFields form={form} usernameLabel={t('signIn.username')} />
       <Button label={t('signIn.submit')} {...form.button} />
       <Text variant="caption" align="center">
-        {code(device.code)} · {device.name}
+        {inOneLine([code(device.code), device.name])}
       </Text>
     </Screen>
   );

@@ -9,7 +9,7 @@ import { useForm } from '../../hooks/useForm';
 import { ShiftForm } from './ShiftForm';
 
 export function CashMovementScreen({ title, sheet, shiftId, kind = 'float', employeeId }) {
-  const { t, options } = useLocale();
+  const { t, options, currency: signOf } = useLocale();
   const names = useShiftNames();
   const { companyId, currency } = useWorkplace();
   const currencies = useMaster().list('currencies', { companyId });
@@ -41,7 +41,7 @@ export function CashMovementScreen({ title, sheet, shiftId, kind = 'float', empl
           <NumberField label={t('common.amount')} {...form.text('amount')} />
           <Dropdown
             label={t('common.currency')}
-            options={options(currencies)}
+            options={options(currencies, signOf)}
             {...form.choice('currencyId')}
           />
         </Inline>

@@ -1,21 +1,15 @@
-import { useRef } from 'react';
+import { useNextKey } from '../../hooks/useNextKey';
 import { ClosingCard } from './ClosingCard';
 
-/** A card a reading, for a form's `closings`. The keyboard's Next key walks down the meters. */
+/** A card a reading, for a form's `closings`. */
 export function ClosingCards({ readings, form, label }) {
-  const fields = useRef([]);
+  const inputAt = useNextKey(readings.length);
   return readings.map((reading, index) => (
     <ClosingCard
       key={reading.id}
       reading={reading}
       label={label}
-      input={{
-        ref: (field) => {
-          fields.current[index] = field;
-        },
-        enterKeyHint: index + 1 < readings.length ? 'next' : 'done',
-        onSubmitEditing: () => fields.current[index + 1]?.focus(),
-      }}
+      input={inputAt(index)}
       {...form.row('closings', reading.id)}
     />
   ));

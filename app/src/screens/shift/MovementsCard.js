@@ -6,7 +6,7 @@ import { useLocale, useMaster } from '../../hooks';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
 
 export function MovementsCard({ sheet, mayVoid }) {
-  const { t, moneyIn, time } = useLocale();
+  const { t, moneyIn, time, inOneLine } = useLocale();
   const master = useMaster();
   const names = useShiftNames();
   const [voiding, setVoiding] = useState();
@@ -17,7 +17,7 @@ export function MovementsCard({ sheet, mayVoid }) {
     moneyIn(amount, master.get('currencies', currencyId));
   const voidLabel = (one) => t('shift.voidMovement', { kind: kindOf(one), amount: amountOf(one) });
   const noteOf = ({ employeeId, createdAt, note }) =>
-    [names.employee(employeeId), time(createdAt), note].filter(Boolean).join(' · ');
+    inOneLine([names.employee(employeeId), time(createdAt), note]);
 
   return (
     <Card title={t('shift.cash')}>

@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import { useLocale, useMay, useWorkplace } from '../../hooks';
 import { useOpenShiftForm } from '../../hooks/shift/useOpenShiftForm';
+import { useNextKey } from '../../hooks/useNextKey';
 import { OpeningCard } from './OpeningCard';
 
 export function OpenShiftScreen({ route }) {
@@ -17,6 +18,7 @@ export function OpenShiftScreen({ route }) {
   const { readOnly } = useWorkplace();
   const isSupervisor = useMay('supervise');
   const { form, points, employees, openings } = useOpenShiftForm(route.params?.pointId);
+  const inputAt = useNextKey(openings.length);
 
   if (points.length === 0) {
     return (
@@ -64,12 +66,13 @@ export function OpenShiftScreen({ route }) {
       </Card>
       <Text variant="section">{t('shift.openingReadings')}</Text>
       {!isSupervisor && <Text variant="secondary">{t('shift.supervisorChangesOpenings')}</Text>}
-      {openings.map((next) => (
+      {openings.map((next, index) => (
         <OpeningCard
           key={next.meterId}
           next={next}
           team={form.values.employeeIds}
           readOnly={!isSupervisor}
+          input={inputAt(index)}
           {...form.row('meters', next.meterId)}
         />
       ))}

@@ -5,7 +5,7 @@ import { useLocale } from '../../hooks';
 import { holderOf } from '../../hooks/shift/useOpenShiftForm';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
 
-export function OpeningCard({ next, team, readOnly, entry, problem, onChange }) {
+export function OpeningCard({ next, team, readOnly, entry, problem, onChange, input }) {
   const { t, price, typed } = useLocale();
   const names = useShiftNames();
   const labels = names.labelsOn(next.meterId);
@@ -26,6 +26,7 @@ export function OpeningCard({ next, team, readOnly, entry, problem, onChange }) 
         value={opening}
         problem={problem}
         onChangeText={(text) => onChange({ opening: text })}
+        {...input}
       />
       {latinDigits(opening) !== last && (
         <Field

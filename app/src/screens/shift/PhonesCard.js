@@ -7,11 +7,11 @@ import { useAction, useLocale, useStored } from '../../hooks';
 export function PhonesCard({ sheet, maySell }) {
   const shiftId = sheet.shift.id;
   const navigation = useNavigation();
-  const { t, code, moneyIn, number } = useLocale();
+  const { t, code, moneyIn, number, inOneLine } = useLocale();
   const own = useStored((store) => ownSignOff(store, sheet));
   const { run, busy } = useAction((phone) => signOff(phone, shiftId));
   const totalsOf = ({ count, total }) =>
-    `${t('shift.invoiceCount', { count: number(count) })} · ${moneyIn(total)}`;
+    inOneLine([t('shift.invoiceCount', { count: number(count) }), moneyIn(total)]);
 
   return (
     <Card title={t('shift.phones')}>
@@ -19,7 +19,7 @@ export function PhonesCard({ sheet, maySell }) {
       {sheet.signOffs.map((part) => (
         <Row
           key={part.id}
-          label={`${part.deviceName} · ${code(part.deviceCode)}`}
+          label={inOneLine([part.deviceName, code(part.deviceCode)])}
           note={part.total && totalsOf(part)}
           value={t(`shift.signOffStates.${part.state}`)}
           tone={part.state === 'selling' ? 'warning' : 'good'}

@@ -5,7 +5,7 @@ import { useShiftNames } from '../../hooks/shift/useShiftNames';
 const TONES = { open: 'good', closing: 'warning', closed: 'neutral' };
 
 export function ShiftSummary({ shift, onPress, children }) {
-  const { t, dateTime, time } = useLocale();
+  const { t, dateTime, time, inOneLine } = useLocale();
   const names = useShiftNames();
   const point = names.point(shift.pointId);
   const state = t(`common.shiftStates.${shift.state}`);
@@ -13,12 +13,12 @@ export function ShiftSummary({ shift, onPress, children }) {
   return (
     <Card
       title={point}
-      label={[point, state, hours[0]].join(' · ')}
+      label={inOneLine([point, state, hours[0]])}
       aside={<Pill label={state} tone={TONES[shift.state]} />}
       onPress={onPress}
     >
       <Text variant="secondary">{hours.join(' – ')}</Text>
-      {shift.employeeIds && <Text>{shift.employeeIds.map(names.employee).join(' · ')}</Text>}
+      {shift.employeeIds && <Text>{inOneLine(shift.employeeIds.map(names.employee))}</Text>}
       {children}
     </Card>
   );

@@ -3,7 +3,7 @@ import { useLocale } from '../../hooks';
 
 /** What waits for the accounting system, and what it has refused. */
 export function BooksCard({ books }) {
-  const { t, number, date, reason } = useLocale();
+  const { t, number, date, reason, inOneLine } = useLocale();
   const { system, waiting, lastError, refused } = books;
   if (!system) return null;
   return (
@@ -17,9 +17,7 @@ export function BooksCard({ books }) {
       {refused.map((entry) => (
         <Stack key={entry.reference} gap="xs">
           <Divider />
-          <Text variant="label">
-            {entry.description} · {date(entry.date)}
-          </Text>
+          <Text variant="label">{inOneLine([entry.description, date(entry.date)])}</Text>
           <Text variant="secondary" tone="bad">
             {reason(entry)}
           </Text>

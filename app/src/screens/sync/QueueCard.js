@@ -15,7 +15,7 @@ const STATUS_LOOKS = {
 };
 
 function Standing({ item, isHeld }) {
-  const { t, time, reason } = useLocale();
+  const { t, time, reason, inOneLine } = useLocale();
   const { attempts, nextTryAt, lastError } = item;
   const tries = [
     t('sync.attempts', { count: attempts }),
@@ -28,7 +28,7 @@ function Standing({ item, isHeld }) {
           {reason(lastError)}
         </Text>
       )}
-      <Text variant="caption">{isHeld ? t('sync.held') : tries.filter(Boolean).join(' · ')}</Text>
+      <Text variant="caption">{isHeld ? t('sync.held') : inOneLine(tries)}</Text>
     </Stack>
   );
 }
@@ -53,7 +53,7 @@ function Actions({ actions, isJudgement }) {
 }
 
 export const QueueCard = memo(function QueueCard({ item }) {
-  const { t, name, dateTime } = useLocale();
+  const { t, name, dateTime, inOneLine } = useLocale();
   const master = useMaster();
   const describe = useRecordFacts();
   const { shift, record, isHeld, fixes, links } = useQueueItem(item);
@@ -67,8 +67,10 @@ export const QueueCard = memo(function QueueCard({ item }) {
       {record && (
         <Inline>
           <Text variant="secondary" grow>
-            {name(master.get('points', shift.pointId))} ·{' '}
-            {dateTime(record.createdAt ?? shift.openedAt)}
+            {inOneLine([
+              name(master.get('points', shift.pointId)),
+              dateTime(record.createdAt ?? shift.openedAt),
+            ])}
           </Text>
           {headline && <Text variant="strong">{headline}</Text>}
         </Inline>
