@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, I18nManager, StyleSheet } from 'react-native';
 import { demoServerForFile, launchApp } from './testing/app';
 import { keychain } from './testing/native/expo-secure-store';
+import { flash } from './testing/native/flash';
 
 const server = demoServerForFile();
 
@@ -32,6 +33,13 @@ test('after a restart with no network, a user who has signed in before gets to H
 
   await phone.online();
   await phone.see('Online');
+});
+
+test('an app that is mounted anew keeps its one store and its user', async () => {
+  const phone = await launchApp(server, { as: 'cashier' });
+  phone.remount();
+  await phone.at('Riyadh Olaya');
+  expect(flash.databases).toHaveLength(1);
 });
 
 test('a slow server lets a known user in, and its refusal then ends the session', async () => {
@@ -84,6 +92,6 @@ test('Arabic turns the layout at once, and the system’s views with it', async 
   const forceRTL = jest.spyOn(I18nManager, 'forceRTL');
   const phone = await launchApp(server);
   await phone.tap('العربية');
-  expect(directionAt(await phone.at('تسجيل الدخول'))).toBe('rtl');
+  expect(directionAt(await phone.at(/تسجيل الدخول/))).toBe('rtl');
   expect(forceRTL).toHaveBeenLastCalledWith(true);
 });

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
-import App from './App';
+import { createApp } from './App';
 import { keepOfflineCopy } from './src/services/offlineCopy';
 
-registerRootComponent(App);
+registerRootComponent(createApp());
 // It fails with no network, and the copy that opened the app then stays.
 keepOfflineCopy().catch(console.warn);

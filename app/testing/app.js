@@ -2,7 +2,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import axios from 'axios';
 import { PASSWORD, startDemoServer } from '../../e2e/testing/demoServer.js';
 import { known } from '../../e2e/testing/localeFiles.js';
-import App from '../App';
+import { createApp } from '../App';
 import { TRANSLATIONS } from '../src/locales';
 import { createLocale } from '../src/locales/createLocale';
 import { announceNetwork } from './native/expo-network';
@@ -33,6 +33,13 @@ const press = async (role, name) => fireEvent.press(await find(role, name, { dis
 async function field(label) {
   const labelled = await screen.findAllByLabelText(label);
   return labelled.find(({ type }) => type === 'TextInput');
+}
+
+let App;
+
+function startProcess() {
+  App = createApp();
+  render(<App />);
 }
 
 /** Drives the rendered app by the same words as the browser tests' phone. */
@@ -90,13 +97,19 @@ const phone = {
 
   reload() {
     screen.unmount();
+    startProcess();
+  },
+
+  /** As Android does with a running app when the text size changes. */
+  remount() {
+    screen.unmount();
     render(<App />);
   },
 };
 
 /** Renders the real app and sets it up. With `as: username` it goes on to Home. */
 export async function launchApp(server, { as } = {}) {
-  render(<App />);
+  startProcess();
   await phone.setUp(server);
   if (as) await phone.signIn(as);
   return phone;

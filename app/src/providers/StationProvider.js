@@ -8,7 +8,7 @@ import { openStation } from '../store/station';
 import { StationContext } from './contexts';
 import { InLanguage } from './LocaleProvider';
 
-async function launch() {
+async function open() {
   const [settings] = await Promise.all([loadSettings(), loadFonts()]);
   return openStation(settings).then(
     (station) => ({ station }),
@@ -16,7 +16,13 @@ async function launch() {
   );
 }
 
-export function StationProvider({ children }) {
+/** Gives a `launch` that opens the station once. Only one that failed runs again. */
+export function launcher() {
+  let latest = Promise.resolve({});
+  return () => (latest = latest.then((last) => (last.station ? last : open()), open));
+}
+
+export function StationProvider({ launch, children }) {
   const { value = {}, error, loading, reload } = useLoaded(launch);
   const { station, failure = error, language } = value;
   if (loading) return null;

@@ -7,7 +7,8 @@ const DAMAGED = /malformed|not a database/;
 const logFolder = () => new Directory(Paths.document, 'log');
 
 async function connect() {
-  const db = await openDatabaseAsync('log.db', {}, logFolder().uri);
+  // Android closes a shared connection as soon as any earlier holder of it is collected.
+  const db = await openDatabaseAsync('log.db', { useNewConnection: true }, logFolder().uri);
   try {
     const flushed = await openSqlLog({
       exec: (sql) => db.execAsync(sql),
