@@ -29,21 +29,9 @@ class Entry {
   }
 
   rename(name) {
-    this.moveSync(new File(dirname(this.path), name));
-  }
-
-  /** Not atomic: the target is deleted first. */
-  moveSync(destination, { overwrite = false } = {}) {
-    const target = destination instanceof File ? destination : new File(destination, this.name);
-    if (target.exists && !overwrite) throw new Error('Destination already exists');
-    if (target.exists) target.delete();
-    fs.renameSync(this.path, target.path);
-    this.path = target.path;
-  }
-
-  async move(destination, options) {
-    await null;
-    this.moveSync(destination, options);
+    const renamed = join(dirname(this.path), name);
+    fs.renameSync(this.path, renamed);
+    this.path = renamed;
   }
 }
 
@@ -77,6 +65,10 @@ export class File extends Entry {
       close() {},
     };
     return handle;
+  }
+
+  async copy(target, { overwrite = false } = {}) {
+    await fs.promises.copyFile(this.path, target.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
   }
 
   async bytes() {
