@@ -16,7 +16,13 @@ function DialogWindow({ title, message, icon, tone, actions = [], ...props }) {
   const { top, bottom } = useSafeAreaInsets();
   const isQuestion = actions.length > 0;
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <Direction>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>

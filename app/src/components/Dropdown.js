@@ -1,9 +1,10 @@
 import { latinDigits } from '@fuel-station/core/numbers.js';
-import { useImperativeHandle, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown as Picker } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../hooks/useLocale';
-import { colors, radius, size, space, surfaces, textAlign, type } from '../styles/theme';
+import { colors, radius, size, space, surfaces, textAlign, textScale, type } from '../styles/theme';
 import { Direction } from './Direction';
 import { Field } from './Field';
 import { FieldFrame } from './FieldFrame';
@@ -13,6 +14,9 @@ import { Touchable } from './Touchable';
 
 const SEARCH_ABOVE_OPTIONS = 8;
 const NONE = '';
+// The picker does not say when its window has gone. Until then Android raises no keyboard for the
+// screen beneath, and iOS shows no other list.
+const CLOSING_MS = Platform.select({ web: 0, default: 250 });
 
 const searchable = (text) => latinDigits(text).trim().toLowerCase();
 
@@ -46,17 +50,40 @@ function Search({ text, onChange, isFruitless }) {
   );
 }
 
+/**
+ * The picker takes any screen of low density for a tablet, and there squeezes its list into the
+ * room below the field. So the list has a place of its own, above the keyboard if it has a search.
+ */
+function useListPlace(count) {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const highest = insets.top + space.xl;
+  const centred = Math.max(highest, (height - count * size.button) / 2);
+  const top = count > SEARCH_ABOVE_OPTIONS ? highest : centred;
+  return {
+    position: 'absolute',
+    left: undefined,
+    top,
+    maxHeight: height - top - insets.bottom - space.xl,
+    width: Math.min(size.dialog, width - 2 * space.gutter),
+  };
+}
+
+/** `onDone` follows a choice once the list has gone, which is when focus can move on. */
 export function Dropdown({ label, accessibilityLabel = label, options, value, ...props }) {
-  const { onChange, problem, hint, placeholder, noneLabel, ref } = props;
+  const { onChange, onDone, problem, hint, placeholder, noneLabel, ref } = props;
   const { t, direction } = useLocale();
   const picker = useRef();
+  const closing = useRef();
   const [isOpen, setOpen] = useState(false);
   const [search, setSearch] = useState('');
   const open = () => picker.current.open();
   useImperativeHandle(ref, () => ({ focus: open }));
+  useEffect(() => () => clearTimeout(closing.current), []);
 
   const all = noneLabel ? [{ value: NONE, label: noneLabel }, ...options] : options;
   const isLong = all.length > SEARCH_ABOVE_OPTIONS;
+  const place = useListPlace(all.length);
   const chosen = all.find((option) => option.value === (value ?? NONE));
   const shown = chosen?.label ?? placeholder ?? t('common.choose');
   // The picker writes into its rows, so it gets copies.
@@ -68,6 +95,11 @@ export function Dropdown({ label, accessibilityLabel = label, options, value, ..
     Keyboard.dismiss();
     setSearch('');
     setOpen(true);
+  }
+
+  function choose(option) {
+    onChange(option.value === NONE ? undefined : option.value);
+    if (onDone) closing.current = setTimeout(onDone, CLOSING_MS);
   }
 
   return (
@@ -94,7 +126,7 @@ export function Dropdown({ label, accessibilityLabel = label, options, value, ..
           search={isLong}
           onFocus={noteOpening}
           onBlur={() => setOpen(false)}
-          onChange={(option) => onChange(option.value === NONE ? undefined : option.value)}
+          onChange={choose}
           renderItem={(option, selected) => <Option label={option.label} selected={selected} />}
           renderInputSearch={() => (
             <Search text={search} onChange={setSearch} isFruitless={rows.length === 0} />
@@ -103,11 +135,12 @@ export function Dropdown({ label, accessibilityLabel = label, options, value, ..
           flatListProps={{ accessibilityLabel }}
           selectedTextProps={{
             numberOfLines: 1,
+            maxFontSizeMultiplier: textScale.content,
             style: [styles.value, !chosen && styles.placeholder, { writingDirection: direction }],
           }}
           activeColor={colors.tint}
           backgroundColor={colors.scrim}
-          containerStyle={[styles.list, isLong && styles.aboveKeyboard]}
+          containerStyle={[styles.list, place]}
           style={styles.picker}
         />
         <Icon name="chevron-down" />
@@ -120,16 +153,7 @@ const styles = StyleSheet.create({
   picker: { flex: 1 },
   value: { ...type.body, flex: 1, textAlign: textAlign.start },
   placeholder: { color: colors.muted },
-  list: {
-    alignSelf: 'center',
-    borderRadius: radius.bar,
-    left: 0,
-    maxHeight: '70%',
-    maxWidth: '90%',
-    overflow: 'hidden',
-    width: size.dialog,
-  },
-  aboveKeyboard: { marginBottom: 'auto', marginTop: size.target },
+  list: { alignSelf: 'center', borderRadius: radius.bar, overflow: 'hidden' },
   search: { padding: space.md },
   optionFrame: { paddingHorizontal: space.lg },
   row: { alignItems: 'center', flexDirection: 'row', gap: space.sm, minHeight: size.button },

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useLocale } from '../hooks/useLocale';
+import { TextScaleContext } from '../providers/contexts';
 import { colors, fonts, size, surfaces, type } from '../styles/theme';
 import { IconButton } from './Button';
 import { FieldFrame } from './FieldFrame';
@@ -35,6 +36,8 @@ export function Field({ label, accessibilityLabel = label, problem, hint, style,
         <TextInput
           aria-label={accessibilityLabel}
           aria-invalid={Boolean(problem)}
+          maxFontSizeMultiplier={use(TextScaleContext)}
+          disableFullscreenUI
           placeholderTextColor={colors.muted}
           value={value ?? ''}
           onFocus={noteFocus(true, onFocus)}
@@ -50,8 +53,20 @@ export function Field({ label, accessibilityLabel = label, problem, hint, style,
 }
 
 /** Keeps the text as it was typed, in any digits. Core's `parseNumber` reads it. */
-export function NumberField(props) {
-  return <Field inputMode="decimal" autoComplete="off" selectTextOnFocus leftToRight {...props} />;
+export function NumberField({ enterKeyHint = 'done', ...props }) {
+  const { t } = useLocale();
+  return (
+    <Field
+      inputMode="decimal"
+      autoComplete="off"
+      enterKeyHint={enterKeyHint}
+      // The number pads of iOS have no return key, and the button in its place is English unless named.
+      inputAccessoryViewButtonLabel={t(enterKeyHint === 'done' ? 'common.done' : 'common.continue')}
+      selectTextOnFocus
+      leftToRight
+      {...props}
+    />
+  );
 }
 
 /** For usernames, addresses and serials, which a keyboard must not correct. */

@@ -1,51 +1,29 @@
-import { Fragment, useMemo, useRef } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { Fragment } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../hooks/useIsWide';
-import { ContentWidthContext, ScrollContext } from '../providers/contexts';
-import { colors, size, space, surfaces } from '../styles/theme';
+import { ContentWidthContext, TextScaleContext } from '../providers/contexts';
+import { colors, size, space, textScale } from '../styles/theme';
 import { Header } from './Header';
 import { Inline } from './Layout';
-import { PullToRefresh } from './PullToRefresh';
+import { Scroller } from './Scroller';
 
-function Scroller({ onRefresh, style, children }) {
-  const scroller = useRef();
-  const content = useRef();
-  const scrolling = useMemo(
-    () => ({
-      topOf: (view) =>
-        new Promise((resolve) => view.measureLayout(content.current, (_left, top) => resolve(top))),
-      scrollTo: (top) => scroller.current?.scrollTo({ y: Math.max(0, top - size.header) }),
-    }),
-    [],
-  );
+/** A part that does not scroll, and so may not grow with the text as the content does. */
+function Fixed({ style, children }) {
   return (
-    <ScrollView
-      ref={scroller}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.grow}
-      refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-    >
-      <View ref={content} collapsable={false} style={[surfaces.content, style]}>
-        <ScrollContext value={scrolling}>{children}</ScrollContext>
-      </View>
-    </ScrollView>
+    <View style={style}>
+      <TextScaleContext value={textScale.frame}>{children}</TextScaleContext>
+    </View>
   );
 }
 
 function Footer({ children }) {
   return (
-    <View style={styles.footer}>
+    <Fixed style={styles.footer}>
       <Inline equal gap="md" style={styles.footerButtons}>
         {children.type === Fragment ? children.props.children : children}
       </Inline>
-    </View>
+    </Fixed>
   );
 }
 
@@ -54,7 +32,7 @@ function SidePanel({ bar, children }) {
     <ContentWidthContext value={size.panel}>
       <View style={styles.panel}>
         <Scroller>{children}</Scroller>
-        {bar}
+        <Fixed>{bar}</Fixed>
       </View>
     </ContentWidthContext>
   );
@@ -69,15 +47,22 @@ export function Screen({ top, bar, panel, footer, children, ...props }) {
   const { width } = useWindowDimensions();
   const hasSidePanel = useIsWide() && Boolean(bar || panel);
   const look = [dense && styles.dense, narrow && styles.narrow];
+  const insets = useSafeAreaInsets();
+  // The same on both sides, since right-to-left swaps them but a notch stays where it is.
+  const sides = { paddingHorizontal: Math.max(insets.left, insets.right) };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView edges={['top', 'left', 'right']}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      <Fixed style={[sides, { paddingTop: insets.top }]}>
         <Header {...header} />
-      </SafeAreaView>
-      <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.body}>
+      </Fixed>
+      <View style={[styles.body, sides, { paddingBottom: insets.bottom }]}>
         <ContentWidthContext value={hasSidePanel ? width - size.panel : width}>
           <View style={styles.main}>
-            {top && <View style={styles.top}>{top}</View>}
+            {top && <Fixed style={styles.top}>{top}</Fixed>}
             {scroll ? (
               <Scroller onRefresh={onRefresh} style={look}>
                 {children}
@@ -86,12 +71,12 @@ export function Screen({ top, bar, panel, footer, children, ...props }) {
             ) : (
               <View style={styles.main}>{children}</View>
             )}
-            {!hasSidePanel && bar && <View style={styles.afloat}>{bar}</View>}
+            {!hasSidePanel && bar && <Fixed style={styles.afloat}>{bar}</Fixed>}
             {footer && <Footer>{footer}</Footer>}
           </View>
         </ContentWidthContext>
         {hasSidePanel && <SidePanel bar={bar}>{panel}</SidePanel>}
-      </SafeAreaView>
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -106,7 +91,6 @@ const styles = StyleSheet.create({
   screen: { backgroundColor: colors.card, flex: 1 },
   body: { backgroundColor: colors.page, flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
-  grow: { flexGrow: 1 },
   dense: { gap: space.sm, paddingTop: space.md },
   afloat: { marginTop: -space.md },
   narrow: { gap: space.lg, maxWidth: size.form },

@@ -1,4 +1,5 @@
 import { createContext } from 'react';
+import { textScale } from '../styles/theme';
 
 /** What `openStation` gives, once, at launch. */
 export const StationContext = createContext();
@@ -16,6 +17,9 @@ export const ScrollContext = createContext();
 
 /** Whether the screen around a part is the top one of the stack. */
 export const OnTopContext = createContext(true);
+
+/** How many times its size the text within may grow to. */
+export const TextScaleContext = createContext(textScale.content);
 
 /** The width that a screen leaves to the part of it around a grid. */
 export const ContentWidthContext = createContext(0);

@@ -73,6 +73,9 @@ export const type = {
   caption: face(fonts.regular, 12, 18, colors.muted),
 };
 
+// How far text follows the phone's text size. The header and bar must leave room for the content.
+export const textScale = { content: 2, frame: 1.3 };
+
 // A phone mirrors a text's left and right with the layout. A browser has other words for that.
 export const textAlign = {
   center: 'center',
