@@ -31,6 +31,11 @@ export function endReadings(phone, { tx, shift, master }, readings, closings, pr
   return ended.map((reading) => putAndQueue(phone, tx, 'readings', reading));
 }
 
+/** Closings as they are being typed, by reading id. They are no record, and never sync. */
+export const keptClosings = (store) => store.value('closings') ?? {};
+
+export const keepClosings = (store, closings) => store.commit((tx) => tx.set('closings', closings));
+
 /** Ends every running reading and frees the point. The shift is `closing` until it is settled. */
 export const closeShift = (phone, shiftId, { closings }) =>
   workOnShift(phone, { shiftId, duty: 'supervise' }, (work) => {

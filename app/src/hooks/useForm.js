@@ -5,9 +5,9 @@ import { useAction } from './useAction';
 import { useLeaveGuard } from './useLeaveGuard';
 
 /** A screen's form for `action(phone, values)`. Given a result, it goes back or calls `onDone`. */
-export function useForm(action, { initial, onDone, guarded = true } = {}) {
+export function useForm(action, { initial, onDone, isResumed, guarded = true } = {}) {
   const navigation = useNavigation();
-  const [typed, setTyped] = useState();
+  const [typed, setTyped] = useState(isResumed ? {} : undefined);
   const { run, busy, problems, clearProblem } = useAction(action);
   const release = useLeaveGuard(guarded && Boolean(typed));
   const values = { ...initial, ...typed };

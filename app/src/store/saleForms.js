@@ -5,14 +5,18 @@ const saleForms = createSlice({
   name: 'saleForms',
   initialState: {},
   reducers: {
-    saleFormChanged(forms, { payload: { key, form } }) {
-      forms[key] = form;
+    saleFormChanged(forms, { payload: { key, shiftId, form } }) {
+      forms[key] = { shiftId, form };
     },
     saleFormCleared(forms, { payload: key }) {
       delete forms[key];
     },
   },
 });
+
+/** An ordinary sale goes by its point, so that it outlives a shift that is joined to another. */
+export const saleFormKey = (user, pointId, { draftId, fixInvoiceId, readingId } = {}) =>
+  [user.id, pointId, draftId, fixInvoiceId, readingId].join();
 
 export const { saleFormChanged, saleFormCleared } = saleForms.actions;
 export default saleForms.reducer;

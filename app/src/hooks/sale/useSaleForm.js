@@ -9,11 +9,12 @@ import { may } from '@fuel-station/core/roles.js';
 import { takesAnyCurrency } from '@fuel-station/core/sales/payments.js';
 import { useNavigation } from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAction, useDialog, useLocale, useMaster, usePhone, useSettings } from '..';
 import { succeeded } from '../../services/haptics';
-import { saleFormChanged, saleFormCleared } from '../../store/saleForms';
+import { saleFormChanged, saleFormCleared, saleFormKey } from '../../store/saleForms';
 import { usePrinting } from '../usePrinting';
 
 /** Makes a payment line for a method. Its amount fills itself until one is typed. */
@@ -36,8 +37,8 @@ function useTypedSale(sheet, params, lineFor) {
   const { user, newId } = usePhone();
   const master = useMaster();
   const dispatch = useDispatch();
-  const key = [user.id, sheet.shift.pointId, draftId, fixInvoiceId, meterId, employeeId].join();
-  const typed = useSelector((state) => state.saleForms[key]);
+  const key = saleFormKey(user, sheet.shift.pointId, params);
+  const typed = useSelector((state) => state.saleForms[key]?.form);
 
   function startingForm() {
     const earlier = sheet.invoices.find(({ id }) => id === (draftId ?? fixInvoiceId));
@@ -51,7 +52,13 @@ function useTypedSale(sheet, params, lineFor) {
     form,
     isTyped: Boolean(typed),
     change: (changes) =>
-      dispatch(saleFormChanged({ key, form: { ...form, id: form.id ?? newId(), ...changes } })),
+      dispatch(
+        saleFormChanged({
+          key,
+          shiftId: sheet.shift.id,
+          form: { ...form, id: form.id ?? newId(), ...changes },
+        }),
+      ),
     clear: () => dispatch(saleFormCleared(key)),
   };
 }
@@ -65,6 +72,7 @@ export function useSaleForm(sheet, params) {
   const { autoPrint } = usePrinting();
   const lineFor = useLineFor(shift);
   const { form, isTyped, change, clear } = useTypedSale(sheet, params, lineFor);
+  const [lastReceipt, setLastReceipt] = useState();
   const { isErrand } = params;
 
   const review = reviewSaleOn(phone, sheet, form);
@@ -86,6 +94,7 @@ export function useSaleForm(sheet, params) {
     Keyboard.dismiss();
     const receipt = { shiftId: shift.id, invoiceId: invoice.id, isNew: !isErrand };
     navigation[isErrand ? 'replace' : 'navigate']('Receipt', receipt);
+    setLastReceipt(receipt);
     clear();
     autoPrint(sheet, invoice);
   });
@@ -119,5 +128,6 @@ export function useSaleForm(sheet, params) {
     problems: isEmpty(saving.problems) ? {} : review.problems,
     saving,
     drafting,
+    showLastReceipt: lastReceipt && (() => navigation.navigate('Receipt', lastReceipt)),
   };
 }

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { Chips, ClosedYearNotice, EmptyState, Screen } from '../../components';
 import { withSheet } from '../../components/withSheet';
 import { useLocale, useStored, useWorkplace } from '../../hooks';
+import { useInterruptedSale } from '../../hooks/sale/useInterruptedSale';
 import { useOpenShifts } from '../../hooks/shift/useOpenShifts';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
+import { InterruptedSale } from './InterruptedSale';
 import { SaleForm } from './SaleForm';
 
 const SaleInShift = withSheet(SaleForm, 'sale.title');
@@ -13,6 +15,7 @@ export function NewSaleScreen({ route, navigation }) {
   const names = useShiftNames();
   const { readOnly } = useWorkplace();
   const open = useOpenShifts();
+  const interrupted = useInterruptedSale();
   const params = route.params ?? {};
   const asked = useStored((store) => params.shiftId && store.get('shifts', params.shiftId));
   // Selling follows the point, so that it goes on in the next shift when this one is closed.
@@ -30,6 +33,7 @@ export function NewSaleScreen({ route, navigation }) {
     />
   );
 
+  if (interrupted && !isErrand && !readOnly) return <InterruptedSale {...interrupted} />;
   if (shift && !readOnly) {
     const sale = { ...params, shiftId: shift.id, isErrand, points };
     return <SaleInShift route={{ params: sale }} navigation={navigation} />;

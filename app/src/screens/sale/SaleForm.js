@@ -68,6 +68,14 @@ export function SaleForm({ title, sheet, navigation, points, ...params }) {
               onPress={sale.discard}
             />
           )}
+          {!sale.isTyped && sale.showLastReceipt && (
+            <IconButton
+              onDark
+              icon="receipt-outline"
+              label={t('sale.lastReceipt')}
+              onPress={sale.showLastReceipt}
+            />
+          )}
         </ActionBar>
       }
     >

@@ -1,23 +1,19 @@
 import { sum } from '@fuel-station/core/money.js';
-import { closeShift } from '@fuel-station/core/phone/closeShift.js';
 import { reviewClosing } from '@fuel-station/core/shifts/closing.js';
 import { ActionBar, Screen } from '../../components';
 import { useLocale, useWorkplace } from '../../hooks';
+import { useClosingForm } from '../../hooks/shift/useClosingForm';
 import { useRunningReadings } from '../../hooks/shift/useRunningReadings';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
-import { useForm } from '../../hooks/useForm';
 import { ClosingCards } from './ClosingCards';
 import { DraftsNotice } from './DraftsNotice';
 
-export function CloseShiftScreen({ title, sheet, shiftId, navigation }) {
+export function CloseShiftScreen({ title, sheet, shiftId }) {
   const { t, litres } = useLocale();
   const names = useShiftNames();
   const { branch } = useWorkplace();
   const readings = useRunningReadings(sheet);
-  const form = useForm((phone, values) => closeShift(phone, shiftId, values), {
-    initial: { closings: {} },
-    onDone: () => navigation.replace('Settlement', { shiftId }),
-  });
+  const form = useClosingForm(shiftId, readings);
   const metered = sum(readings, (reading) => {
     const { qty, problem } = reviewClosing(reading, form.values.closings[reading.id], branch);
     return problem ? 0 : qty;

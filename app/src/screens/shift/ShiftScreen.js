@@ -1,6 +1,5 @@
 import { sum } from '@fuel-station/core/money.js';
-import { isOpen, isSold } from '@fuel-station/core/records/sheet.js';
-import { isRunning } from '@fuel-station/core/shifts/meters.js';
+import { isSold } from '@fuel-station/core/records/sheet.js';
 import { useMemo } from 'react';
 import { ActionBar, ClosedYearNotice, Screen } from '../../components';
 import { useLocale, useMay } from '../../hooks';
@@ -12,19 +11,18 @@ import { PriceNotices } from './PriceNotices';
 import { ReadingsCard } from './ReadingsCard';
 import { ShiftEvents } from './ShiftEvents';
 import { ShiftSummary } from './ShiftSummary';
+import { isStillRunning } from './whileRunning';
 
 export function ShiftScreen({ title, sheet, shiftId, navigation }) {
   const { shift } = sheet;
   const { t, moneyIn, number } = useLocale();
   const maySell = useMayChange(shift, 'sell');
   const maySupervise = useMayChange(shift, 'supervise');
-  const settles = useMay('supervise');
+  const readsSettlements = useMay('report');
   const sold = useMemo(() => sheet.invoices.filter(isSold), [sheet.invoices]);
 
   function nextStep() {
-    if (!isOpen(shift) && !sheet.readings.some(isRunning)) {
-      return settles && ['Settlement', 'shift.settle'];
-    }
+    if (!isStillRunning(sheet)) return readsSettlements && ['Settlement', 'shift.settle'];
     return maySupervise ? ['CloseShift', 'shift.close'] : maySell && ['NewSale', 'sale.title'];
   }
   const [screen, labelKey] = nextStep() || [];

@@ -9,6 +9,7 @@ import { PriceChangeScreen } from './PriceChangeScreen';
 import { ShiftScreen } from './ShiftScreen';
 import { ShiftsScreen } from './ShiftsScreen';
 import { TestLitresScreen } from './TestLitresScreen';
+import { whileRunning } from './whileRunning';
 
 const supervised = (name, screen, titleKey) => ({
   name,
@@ -20,11 +21,15 @@ export default [
   { name: 'Shifts', component: ShiftsScreen },
   { name: 'Shift', component: withSheet(ShiftScreen, 'common.shift') },
   { name: 'OpenShift', component: OpenShiftScreen, duty: 'sell' },
-  supervised('CloseShift', CloseShiftScreen, 'shift.closingReadings'),
+  supervised('CloseShift', whileRunning(CloseShiftScreen), 'shift.closingReadings'),
   supervised('CorrectReading', CorrectReadingScreen, 'shift.correct'),
   supervised('CashMovement', CashMovementScreen, 'shift.events.CashMovement'),
-  supervised('TestLitres', TestLitresScreen, 'shift.events.TestLitres'),
-  supervised('MeterHandover', MeterHandoverScreen, 'shift.events.MeterHandover'),
-  supervised('PriceChange', PriceChangeScreen, 'shift.events.PriceChange'),
-  supervised('MeterReplacement', MeterReplacementScreen, 'shift.events.MeterReplacement'),
+  supervised('TestLitres', whileRunning(TestLitresScreen), 'shift.events.TestLitres'),
+  supervised('MeterHandover', whileRunning(MeterHandoverScreen), 'shift.events.MeterHandover'),
+  supervised('PriceChange', whileRunning(PriceChangeScreen), 'shift.events.PriceChange'),
+  supervised(
+    'MeterReplacement',
+    whileRunning(MeterReplacementScreen),
+    'shift.events.MeterReplacement',
+  ),
 ];
