@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import mapValues from 'lodash/mapValues.js';
 import { postSettlement } from '../phone/settle.js';
-import { changePrice, handOverMeters } from '../phone/stretches.js';
+import { changePrice } from '../phone/stretches.js';
 import {
   closeAt,
   closingsAt,
   createTestPhone,
+  handOverAt,
   openAt,
   pay,
-  runningIn,
   sell,
   tickingClock,
 } from '../testing/phone.js';
@@ -68,11 +68,7 @@ for (const [closing, code] of [
 
 test('a handover splits a meter, and the one who left is settled at once', async () => {
   const shift = await openAt(phone, '102000', ['e2']);
-  await handOverMeters(phone, shift.id, {
-    readingIds: runningIn(phone, shift).map(({ id }) => id),
-    employeeId: 'e3',
-    closings: closingsAt(phone, shift, '102700'),
-  });
+  await handOverAt(phone, shift, '102700');
   const first = await settle(phone, shift, { employeeId: 'e2', sar: '1631' });
   assert.equal(phone.store.get('shifts', shift.id).state, 'open');
   await closeAt(phone, shift, '103500');

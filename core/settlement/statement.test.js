@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { reverseInvoice, voidInvoice } from '../phone/corrections.js';
 import { saveDraft } from '../phone/sales.js';
-import { changePrice, handOverMeters } from '../phone/stretches.js';
+import { changePrice } from '../phone/stretches.js';
 import {
   closeAt,
   closingsAt,
   createTestPhone,
+  handOverAt,
   openAt,
   runningIn,
   saleForm,
@@ -21,13 +22,6 @@ beforeEach(async () => {
   phone = await createTestPhone();
   shift = await openAt(phone);
 });
-
-const handOver = (employeeId, closing) =>
-  handOverMeters(phone, shift.id, {
-    readingIds: runningIn(phone, shift).map(({ id }) => id),
-    employeeId,
-    closings: closingsAt(phone, shift, closing),
-  });
 
 async function lineOf(employeeId, ...fields) {
   const [line] = (await viewOf(phone, shift, employeeId)).employee.lines;
@@ -67,7 +61,7 @@ for (const [closing, gapQty, gapValue, flagged] of [
 }
 
 test('a sale keyed just after a handover counts against the seller’s own reading', async () => {
-  await handOver('e2', '1010');
+  await handOverAt(phone, shift, '1010', 'e2');
   await sell(phone, shift, { qty: '10', employeeId: 'e1' });
   await closeAt(phone, shift, '1030');
   assert.deepEqual(await lineOf('e1', 'gapQty', 'cash'), ['0.000', '23.30']);
@@ -76,7 +70,7 @@ test('a sale keyed just after a handover counts against the seller’s own readi
 
 test('a helper owes the money, and the litres come off whoever held the meter then', async () => {
   await sell(phone, shift, { qty: '10', employeeId: 'e3' });
-  await handOver('e2', '1050');
+  await handOverAt(phone, shift, '1050', 'e2');
   await closeAt(phone, shift, '1100');
   assert.deepEqual(await lineOf('e3', 'qty', 'gapQty', 'cash'), ['0.000', '0.000', '23.30']);
   assert.deepEqual(await lineOf('e1', 'gapQty', 'cash'), ['40.000', '0.00']);
@@ -85,7 +79,7 @@ test('a helper owes the money, and the litres come off whoever held the meter th
 
 test('a reversal gives the litres back to the reading of its original', async () => {
   const { id: invoiceId } = await sell(phone, shift, { qty: '10', employeeId: 'e3' });
-  await handOver('e2', '1050');
+  await handOverAt(phone, shift, '1050', 'e2');
   await reverseInvoice(phone, shift.id, { invoiceId, reason: 'Keyed twice' });
   await closeAt(phone, shift, '1100');
   assert.deepEqual(await lineOf('e1', 'gapQty'), ['50.000']);

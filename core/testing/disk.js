@@ -3,9 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import { seededRandom } from '../sample/dice.js';
 
 /** How long a phone may keep written bytes in memory before they reach its flash. */
-export const WRITE_BACK_MS = 35_000;
-
-export class PowerCut extends Error {}
+const WRITE_BACK_MS = 35_000;
 
 const NO_BYTES = Buffer.alloc(0);
 
@@ -84,7 +82,7 @@ export function createDisk({ seed = 1, now = () => 0, flushes = true } = {}) {
     const whileAlive =
       (call) =>
       async (...args) => {
-        if (handles !== own) throw new PowerCut('The app is no longer running.');
+        if (handles !== own) throw new Error('The app is no longer running.');
         return call(...args);
       };
 
@@ -98,7 +96,7 @@ export function createDisk({ seed = 1, now = () => 0, flushes = true } = {}) {
         else if (!isCut || random() < 0.5) write(...args);
         if (isCut) {
           powerCut();
-          throw new PowerCut('The power was cut.');
+          throw new Error('The power was cut.');
         }
         if (full[part] && whenFull) throw new Error('No space left on device');
       });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { closeShift } from '../phone/closeShift.js';
 import { openShift } from '../phone/openShift.js';
 import { saveSale } from '../phone/sales.js';
+import { handOverMeters } from '../phone/stretches.js';
 import { isRunning } from '../shifts/meters.js';
 import { openStore } from '../store/store.js';
 import { createDisk } from './disk.js';
@@ -60,6 +61,13 @@ export const runningIn = (phone, shift) => phone.store.sheet(shift.id).readings.
 /** The same typed closing for every running reading. */
 export const closingsAt = (phone, shift, closing, more) =>
   Object.fromEntries(runningIn(phone, shift).map(({ id }) => [id, { closing, ...more }]));
+
+export const handOverAt = (phone, shift, closing, employeeId = 'e3') =>
+  handOverMeters(phone, shift.id, {
+    readingIds: runningIn(phone, shift).map(({ id }) => id),
+    employeeId,
+    closings: closingsAt(phone, shift, closing),
+  });
 
 export const closeAt = (phone, shift, closing, more) =>
   closeShift(phone, shift.id, { closings: closingsAt(phone, shift, closing, more) });

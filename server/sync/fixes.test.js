@@ -4,9 +4,9 @@ import { reverseInvoice } from '#core/phone/corrections.js';
 import { settle } from '#core/settlement/testing/counts.js';
 import { applyFix, fixesFor } from '#core/sync/fixes.js';
 import { needsFix } from '#core/sync/queue.js';
-import { closeAt, openAt, sell } from '#core/testing/phone.js';
+import { closeAt, handOverAt, openAt, sell } from '#core/testing/phone.js';
 import { users } from '#core/testing/station.js';
-import { handOverAt, openForecourt } from './testing/forecourt.js';
+import { openForecourt } from './testing/forecourt.js';
 
 /** Two supervisors each do `work(phone, shift, own)` out of touch. `mine` reaches the server last. */
 async function bothOffline(t, [ofTheirs, ofMine], work, before = () => {}) {

@@ -5,8 +5,8 @@ import { saveDraft } from '#core/phone/sales.js';
 import { keptCount } from '#core/phone/settle.js';
 import { move, settle, viewOf } from '#core/settlement/testing/counts.js';
 import { fingerprintOf } from '#core/sync/entries.js';
-import { closeAt, openAt, runningIn, saleForm, sell } from '#core/testing/phone.js';
-import { handOverAt, openForecourt } from './testing/forecourt.js';
+import { closeAt, handOverAt, openAt, runningIn, saleForm, sell } from '#core/testing/phone.js';
+import { openForecourt } from './testing/forecourt.js';
 
 /** Phone `a` is online and opens for e1. Phone `b` is offline and opens the same point for e2. */
 async function twoPhones(t) {

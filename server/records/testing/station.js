@@ -1,12 +1,7 @@
 import assert from 'node:assert/strict';
-import groupBy from 'lodash/groupBy.js';
-import mapValues from 'lodash/mapValues.js';
-import omitBy from 'lodash/omitBy.js';
-import { fixed, isZero, sum } from '#core/money.js';
-import { commit } from '../../db/commit.js';
 import { currentMaster } from '../../master/current.js';
-import { putMasterRows } from '../../master/rows.js';
 import { startTestServer } from '../../testing/server.js';
+import { changeMasterRow, journalBalances, journalEntries } from '../../testing/stored.js';
 
 /** A reply in a few words, such as "409 wait awaitingRecord". */
 export const gist = ({ status, body }) =>
@@ -27,31 +22,6 @@ export async function startStation(t, options) {
     return body;
   }
 
-  const changeMaster = (table, id, changes) =>
-    commit(db, async (trx, { seq }) => {
-      const row = (await currentMaster(trx)).get(table, id);
-      await putMasterRows(trx, seq, table, [{ id, ...row, ...changes }]);
-    });
-
-  async function entries() {
-    const rows = await db.selectFrom('journalEntries').selectAll().orderBy('position').execute();
-    return rows.map((row) => ({ ...row, lines: JSON.parse(row.lines) }));
-  }
-
-  /** The accounts that have a balance, by job. Debits are above zero. */
-  async function balances() {
-    const byJob = groupBy(
-      (await entries()).flatMap(({ lines }) => lines),
-      'job',
-    );
-    const totalOf = (lines) =>
-      fixed(
-        sum(lines, ({ amount }) => amount),
-        2,
-      );
-    return omitBy(mapValues(byJob, totalOf), isZero);
-  }
-
   return {
     ...server,
     put,
@@ -59,8 +29,8 @@ export async function startStation(t, options) {
     send: async (...args) => gist(await put(...args)),
     read: async (path, query) => (await server.as('admin').get(path, query)).body,
     masterRow: async (table, id) => (await currentMaster(db)).get(table, id),
-    changeMaster,
-    entries,
-    balances,
+    changeMaster: (...change) => changeMasterRow(db, ...change),
+    entries: () => journalEntries(db),
+    balances: () => journalBalances(db),
   };
 }

@@ -1,5 +1,4 @@
 import { fixed, litres, sum } from '#core/money.js';
-import { handOverMeters } from '#core/phone/stretches.js';
 import { isSold } from '#core/records/sheet.js';
 import { isRunning, meteredQty } from '#core/shifts/meters.js';
 import { openStore } from '#core/store/store.js';
@@ -8,13 +7,11 @@ import { createSyncEngine } from '#core/sync/engine.js';
 import { applyFix, fixesFor } from '#core/sync/fixes.js';
 import { exportShift, takeHandOver } from '#core/sync/handOver.js';
 import { createClock } from '#core/sync/testing/clock.js';
-import { closingsAt, createTestPhone, runningIn } from '#core/testing/phone.js';
+import { createTestPhone } from '#core/testing/phone.js';
 import { users } from '#core/testing/station.js';
-import { commit } from '../../db/commit.js';
-import { currentMaster } from '../../master/current.js';
-import { putMasterRows } from '../../master/rows.js';
 import { findShiftIds, readSheets } from '../../records/sheets.js';
 import { startMemoryServer, startTestServer } from '../../testing/server.js';
+import { changeMasterRow, journalBalances } from '../../testing/stored.js';
 
 export const noResponse = () => Promise.reject(new Error('No response'));
 
@@ -23,13 +20,6 @@ export const isPush = ({ method, path }) => method === 'PUT' || path === '/sync/
 /** A line on which pushes meet `fault`, and all else goes through. */
 export const onPush = (fault) => (call, forward) =>
   isPush(call) ? fault(call, forward) : forward();
-
-export const handOverAt = (phone, shift, closing) =>
-  handOverMeters(phone, shift.id, {
-    readingIds: runningIn(phone, shift).map(({ id }) => id),
-    employeeId: 'e3',
-    closings: closingsAt(phone, shift, closing),
-  });
 
 async function addPhone(forecourt, username, { code, mode = 'perInvoice' }) {
   const { clock } = forecourt;
@@ -106,11 +96,9 @@ export async function openForecourt(t, { restorable = false } = {}) {
       await forecourt.server.close();
       forecourt.server = await startMemoryServer({ now, from: copy });
     },
-    changeMaster: (table, id, changes) =>
-      commit(forecourt.server.db, async (trx, { seq }) => {
-        const row = (await currentMaster(trx)).get(table, id);
-        await putMasterRows(trx, seq, table, [{ id, ...row, ...changes }]);
-      }),
+    changeMaster: (...change) => changeMasterRow(forecourt.server.db, ...change),
+    balances: () => journalBalances(forecourt.server.db),
+
     /** What the server holds: its sheets, and their sales and metered litres in all. */
     async held() {
       const { db } = forecourt.server;
