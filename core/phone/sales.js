@@ -1,3 +1,4 @@
+import without from 'lodash/without.js';
 import { fail, failOnProblems } from '../errors.js';
 import { fixed, sum } from '../money.js';
 import { invoiceNumberOf } from '../records/ids.js';
@@ -6,10 +7,11 @@ import { may, maySellAs } from '../roles.js';
 import { creditOf, passesCreditLimit } from '../sales/credit.js';
 import { invoiceFrom } from '../sales/invoice.js';
 import { reviewSale } from '../sales/review.js';
+import { requireOpenYear } from '../shifts/calendar.js';
 import { checkEmployee } from '../shifts/checks.js';
 import { masterOf, newRecord, putAndQueue, timeOn } from './phone.js';
 import { findIn, workOnShift } from './shiftWork.js';
-import { noteSelling } from './signOff.js';
+import { noteSelling, signOffIfEnded } from './signOff.js';
 
 export const reviewSaleOn = (phone, sheet, form) =>
   reviewSale(form, { sheet, master: masterOf(phone.store), priceInclTax: phone.priceInclTax });
@@ -42,6 +44,7 @@ export const saveSale = (phone, shiftId, form) =>
     if (earlier && !isDraft(earlier)) fail('notADraft');
     // Fuel already pumped is invoiced even if another phone has closed the shift meanwhile.
     if (!isOpen(work.shift) && !earlier && !may(phone.user, 'supervise')) fail('shiftNotOpen');
+    if (isOpen(work.shift) && !earlier) requireOpenYear(work.master, work.shift);
     return issueInvoice(phone, work, saleContent(phone, work, form));
   });
 
@@ -78,6 +81,7 @@ export const voidDraft = (phone, shiftId, draftId) =>
     if (!isDraft(draft)) fail('notADraft');
     if (!mayChangeDraft(phone.user, draft)) fail('notPermitted');
     tx.put('invoices', { ...draft, state: 'voided' });
+    signOffIfEnded(phone, tx, { ...sheet, invoices: without(sheet.invoices, draft) }, sheet.shift);
   });
 
 /** `{ balance, creditLimit }` if these payments take the customer past their limit. */

@@ -1,7 +1,7 @@
 import { fail, failAt } from '../errors.js';
 import { isOpen } from '../records/sheet.js';
 import { requireDuty } from '../roles.js';
-import { requireOpenYear } from '../shifts/calendar.js';
+import { isLockedFor } from '../shifts/calendar.js';
 import { masterOf } from './phone.js';
 
 /**
@@ -13,7 +13,7 @@ export function workOnShift(phone, { shiftId, duty }, work) {
     const sheet = (await phone.store.loadSheet(shiftId)) ?? fail('recordNotOnPhone');
     const master = masterOf(phone.store);
     requireDuty(phone.user, duty, sheet.shift.branchId);
-    requireOpenYear(master, sheet.shift);
+    if (isLockedFor(phone.user, master, sheet.shift)) fail('fiscalYearClosed');
     return work({ tx, sheet, shift: sheet.shift, master });
   });
 }

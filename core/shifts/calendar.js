@@ -1,4 +1,5 @@
 import { fail } from '../errors.js';
+import { may } from '../roles.js';
 import { businessDate } from '../time.js';
 
 /** The business date and fiscal year of a shift that opens at an instant, by the branch's clock. */
@@ -12,6 +13,11 @@ export function periodOf(master, branchId, openedAt) {
 export function requireOpenYear(master, { fiscalYearId }) {
   if (master.need('fiscalYears', fiscalYearId).closed) fail('fiscalYearClosed');
 }
+
+/** A closed year is read-only, but an admin may finish a shift that it left open or unsettled. */
+export const isLockedFor = (user, master, shift) =>
+  Boolean(master.get('fiscalYears', shift.fiscalYearId)?.closed) &&
+  (shift.state === 'closed' || !may(user, 'administer'));
 
 /** Where a closed year's record is posted: the start of the next year that is open. */
 export function firstOpenDate(master, shift) {

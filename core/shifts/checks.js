@@ -16,16 +16,18 @@ export function checkShift(shift, { master, stored }) {
   for (const id of employeeIds) master.need('employees', id);
   const named = master.need('fiscalYears', shift.fiscalYearId);
   const period = periodOf(master, branchId, shift.openedAt);
-  if (named.id !== period.fiscalYearId) {
+  // A phone derives both date and year, from a calendar that may have been corrected since.
+  if (named.id !== period.fiscalYearId && !shift.businessDate) {
     fail(named.closed ? 'fiscalYearClosed' : 'wrongFiscalYear', { date: period.businessDate });
   }
   return { ...shift, ...period };
 }
 
-/** The shift's own lists count too, since an employee or meter may have moved since it opened. */
+/** A record can arrive, or be corrected, after its employee has moved to another branch. */
 export function checkEmployee(employeeId, { master, shift }) {
-  const isHere = master.need('employees', employeeId).branchId === shift.branchId;
-  if (!isHere && !shift.employeeIds?.includes(employeeId)) fail('employeeNotInBranch');
+  const { branchId, formerBranchIds = [] } = master.need('employees', employeeId);
+  const hasWorkedHere = branchId === shift.branchId || formerBranchIds.includes(shift.branchId);
+  if (!hasWorkedHere && !shift.employeeIds?.includes(employeeId)) fail('employeeNotInBranch');
   return employeeId;
 }
 

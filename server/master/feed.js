@@ -3,7 +3,7 @@ import omit from 'lodash/omit.js';
 import { may, mayEnterBranch } from '#core/roles.js';
 import { currentCursor, isKnownCursor, readTogether, seqOf } from '../db/commit.js';
 import { currentMaster, masterRowsAfter } from './current.js';
-import { SERVER_NOTES } from './rows.js';
+import { UNSENT_NOTES } from './rows.js';
 
 /** For each table, whether a user may see one of its rows. */
 function visibilityFor(user, master) {
@@ -47,7 +47,7 @@ export const masterFeed = (db, user, since) =>
       mapValues(changes ?? master.tables, (rows, table) =>
         rows
           .filter((row) => wanted(row) && isVisible[table](row))
-          .map((row) => omit(row, SERVER_NOTES)),
+          .map((row) => omit(row, UNSENT_NOTES)),
       );
     return {
       cursor: await currentCursor(trx),

@@ -59,7 +59,9 @@ test('a user whose branch appears gets its company’s older rows too', async (t
 test('both branches learn of an employee who moves', async (t) => {
   const { feed, cursor, changeMaster } = await start(t);
   await changeMaster('employees', 'e2', { branchId: 'south' });
-  const moved = [{ ...master.get('employees', 'e2'), branchId: 'south' }];
+  const moved = [
+    { ...master.get('employees', 'e2'), branchId: 'south', formerBranchIds: ['north'] },
+  ];
   assert.deepEqual((await feed('cashier', cursor)).employees, moved);
   assert.deepEqual((await feed('outsider', cursor)).employees, moved);
 });

@@ -8,8 +8,10 @@ import { currentMaster, latestVersion } from './current.js';
 
 const ROWS_PER_INSERT = 1000;
 
-/** What the server notes on a row for itself. It outlives a rewrite of the row and is not sent. */
-export const SERVER_NOTES = ['creditSales', 'importedBalance', 'formerBranchIds'];
+export const UNSENT_NOTES = ['creditSales', 'importedBalance'];
+
+/** What the server notes on a row. It outlives a rewrite of the row. */
+export const SERVER_NOTES = [...UNSENT_NOTES, 'formerBranchIds'];
 
 function withNotes(row, earlier) {
   const noted = { ...pick(earlier, SERVER_NOTES), ...withoutBlanks(row) };
