@@ -2,7 +2,7 @@ import { ENTITIES } from '../records/index.js';
 import { queueItemFor } from '../sync/queue.js';
 import { highestCounter, isForServer } from './records.js';
 import { beginTransaction } from './transaction.js';
-import { INDEX, shiftIdIn, shiftVolume, STATE } from './volume.js';
+import { INDEX, shiftIdIn, shiftVolume, STATE, UNPROVEN } from './volume.js';
 
 // More sales than a phone can make before its files catch up with its log.
 const NUMBERS_SKIPPED = 100;
@@ -42,7 +42,8 @@ async function queueAgain(volumes, tx, names) {
     for (const entity of ENTITIES) {
       for (const record of volume.list(entity).filter((one) => isForServer(entity, one))) {
         const item = queueItemFor(entity, record, { authorId: record.authorId });
-        tx.enqueue({ ...item, ...state.get('queue', item.id), shiftId: item.shiftId, sent: true });
+        const known = volume.get(UNPROVEN, item.id) ?? state.get('queue', item.id);
+        tx.enqueue({ ...item, ...known, shiftId: item.shiftId, sent: true });
       }
     }
   }

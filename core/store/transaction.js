@@ -1,7 +1,7 @@
 import { fail } from '../errors.js';
 import { shiftIdOf } from '../records/index.js';
 import { SHEET_TABLES } from '../records/sheet.js';
-import { INDEX, shiftVolume, STATE, volumeOfValue } from './volume.js';
+import { INDEX, shiftVolume, STATE, UNPROVEN, volumeOfValue } from './volume.js';
 
 const FIT_FOR_FILE_NAME = /^[\w-]{1,64}$/;
 
@@ -27,6 +27,13 @@ export function beginTransaction(stored) {
     if (entity === 'shifts') change(INDEX, entity, record.id, value);
   }
 
+  function changeQueue(id, item) {
+    const earlier = stored('queue', id);
+    if (earlier?.unproven) change(shiftVolume(earlier.shiftId), UNPROVEN, id);
+    if (item?.unproven) change(shiftVolume(item.shiftId), UNPROVEN, id, item);
+    change(STATE, 'queue', id, item);
+  }
+
   const tx = {
     put(entity, record) {
       // A record that moves to another shift leaves its old one, or it would count twice.
@@ -35,8 +42,8 @@ export function beginTransaction(stored) {
       changeRecord(entity, record, record);
     },
     remove: (entity, record) => changeRecord(entity, record),
-    enqueue: (item) => change(STATE, 'queue', item.id, item),
-    dequeue: (id) => change(STATE, 'queue', id),
+    enqueue: (item) => changeQueue(item.id, item),
+    dequeue: (id) => changeQueue(id),
     set: (key, value) => change(volumeOfValue(key), 'values', key, value),
 
     // More closed sheets than fit in memory can still arrive as one: each is staged, unseen, by a

@@ -4,6 +4,9 @@ export const INDEX = 'index';
 export const STATE = 'state';
 export const MASTER = 'master';
 
+/** A shift's table of its unproven queue items. Nothing in a record tells that it came in a file. */
+export const UNPROVEN = 'unproven';
+
 const SHIFT = 'shift-';
 const SMALL_FILE_LENGTH = 64_000;
 
