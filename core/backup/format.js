@@ -11,7 +11,7 @@ import { fail } from '../errors.js';
 // The checksum is the SHA-256 of the lines before it, without their line ends.
 
 export const SCHEMA_VERSION = 1;
-export const MAX_BACKUP_MB = 1000;
+const MAX_BACKUP_MB = 1000;
 
 const MB = 1_000_000;
 const MAX_LINE_LENGTH = 50 * MB;

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
 import { masterOf, revisedRecord } from '../phone/phone.js';
-import { ownSignOff, signOffWith } from '../phone/signOff.js';
+import { recountSignOff } from '../phone/signOff.js';
 import { reconcile } from '../records/revisions.js';
 import { replaceCopy } from '../sync/merge.js';
 import { pendingAgain, queueItemFor } from '../sync/queue.js';
@@ -40,21 +40,19 @@ const ACTIONS = {
 /** Whether a step replaces work that was done on this phone and never synced. */
 export const replacesUnsynced = ({ action }) => action !== 'add' && action !== 'update';
 
-/** A phone that has signed off stated a total, which the sales that come back are now part of. */
-async function renewSignOffs(phone, tx, steps) {
+async function countReturnedSales(phone, tx, steps) {
   const returned = steps.filter(
     ({ action, entity }) => action === 'undoVoid' && entity === 'invoices',
   );
   for (const shiftId of new Set(returned.map(({ record }) => record.shiftId))) {
     const sheet = await phone.store.loadSheet(shiftId);
-    if (ownSignOff(phone.store, sheet)?.state !== 'signedOff') continue;
     const own = returned.filter(({ record }) => record.shiftId === shiftId);
     const work = { tx, sheet, shift: sheet.shift, master: masterOf(phone.store) };
-    signOffWith(phone, work, [...sheet.invoices, ...own.map((step) => unvoided(phone, step))]);
+    recountSignOff(phone, work, [...sheet.invoices, ...own.map((step) => unvoided(phone, step))]);
   }
 }
 
 export async function applySteps(phone, tx, steps) {
   for (const step of steps) ACTIONS[step.action](phone, tx, step);
-  await renewSignOffs(phone, tx, steps);
+  await countReturnedSales(phone, tx, steps);
 }

@@ -48,6 +48,12 @@ export function signOffWith(phone, work, invoices) {
   });
 }
 
+/** A phone that has signed off stated a total, which has to follow a change in its `invoices`. */
+export function recountSignOff(phone, work, invoices) {
+  if (ownSignOff(phone.store, work.sheet)?.state === 'signedOff')
+    signOffWith(phone, work, invoices);
+}
+
 /** Keeps the phone's sign-off true as `invoice` is written. */
 export function noteSelling(phone, work, invoice) {
   const { sheet, shift } = work;

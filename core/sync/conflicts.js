@@ -1,7 +1,9 @@
 import find from 'lodash/find.js';
 import pick from 'lodash/pick.js';
+import unionBy from 'lodash/unionBy.js';
 import { putAndQueue, revisedRecord } from '../phone/phone.js';
 import { carryIntoLater } from '../phone/readings.js';
+import { recountSignOff } from '../phone/signOff.js';
 import { reconcile, sameContent } from '../records/revisions.js';
 import { isRunning, stretchesOf } from '../shifts/meters.js';
 import { isPast } from './dial.js';
@@ -45,6 +47,9 @@ const choosing = (choose) => async (phone, work, item) => {
     choose(phone, work.tx, each, phone.store.get(each.entity, each.entityId)),
   );
   if (item.entity === 'readings') await carryChoice(phone, work, choices.at(-1));
+  if (item.entity === 'invoices') {
+    recountSignOff(phone, work, unionBy([item.theirs], work.sheet.invoices, 'id'));
+  }
 };
 
 /** This phone's content becomes the next revision of the server's copy, which keeps its history. */

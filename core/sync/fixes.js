@@ -3,9 +3,11 @@ import { masterOf } from '../phone/phone.js';
 import { may, mayEnterBranch } from '../roles.js';
 import { firstOpenDate } from '../shifts/calendar.js';
 import { keepMine, keepTheirs } from './conflicts.js';
+import { discard } from './discard.js';
 import { joinShifts } from './join/join.js';
-import { discard, trimReading } from './overlaps.js';
-import { needsFix, pendingAgain } from './queue.js';
+import { hasTakenNumber, renumber } from './numbering.js';
+import { trimReading } from './overlaps.js';
+import { needsFix, pendingAgain, queueIdOf } from './queue.js';
 
 const refusedFor = (item, ...codes) => needsFix(item) && codes.includes(item.lastError.code);
 
@@ -14,6 +16,12 @@ const awaitsLostReading = ({ entity, lastError }, store) =>
   entity === 'readings' &&
   lastError?.params.entity === 'readings' &&
   !store.get('readings', lastError.params.id);
+
+// While its reversal stands, a refused sale can be neither fixed nor voided.
+function reversesRefusedSale({ entity, entityId }, store) {
+  const { reversesId } = store.get(entity, entityId);
+  return store.queueItem(queueIdOf('invoices', reversesId))?.status === 'refused';
+}
 
 const inOwnName = ({ user }, item) => ({ ...pendingAgain(item), authorId: user.id });
 
@@ -46,6 +54,7 @@ const FIXES = {
     fits: (item) => refusedFor(item, 'readingsOverlap'),
     apply: trimReading,
   },
+  renumber: { fits: hasTakenNumber, apply: renumber },
   keepMine: {
     // An invoice on the server never changes.
     fits: (item) =>
@@ -72,7 +81,9 @@ const FIXES = {
       !item.theirs &&
       item.entity !== 'shifts' &&
       store.get(item.entity, item.entityId).startedBy !== 'shift' &&
-      (item.unproven || refusedFor(item, 'alreadySettled')),
+      (item.unproven ||
+        refusedFor(item, 'alreadySettled', 'notReversible', 'reversalDiffers') ||
+        reversesRefusedSale(item, store)),
     apply: discard,
   },
 };

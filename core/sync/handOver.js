@@ -18,7 +18,7 @@ import { isTaken, reviewEntries } from './handOverReview.js';
 import { replaceCopy } from './merge.js';
 import { queueIdOf, relayedItemFor, withStatus } from './queue.js';
 
-export const MAX_HAND_OVER_RECORDS = 10_000;
+const MAX_HAND_OVER_RECORDS = 10_000;
 
 const NO_CHANGES = { added: 0, updated: 0, known: 0, differing: 0, invalid: 0 };
 

@@ -3,25 +3,8 @@ import { putAndQueue, revisedRecord } from '../phone/phone.js';
 import { isOpen } from '../records/sheet.js';
 import { isRunning } from '../shifts/meters.js';
 import { holdsTest, isPast } from './dial.js';
-import { pendingAgain, queueIdOf } from './queue.js';
-
-/** Whatever followed a reading that is gone now follows the one before that. */
-function closeUp(phone, tx, gone) {
-  for (const item of phone.store.queue()) {
-    const next = phone.store.get(item.entity, item.entityId);
-    if (next.previousId !== gone.id) continue;
-    tx.put('readings', revisedRecord(phone, next, { previousId: gone.previousId }));
-    tx.enqueue(pendingAgain(item));
-  }
-}
-
-/** Takes a record that the server does not hold off the phone. */
-export function discard(phone, { tx }, { entity, entityId }) {
-  const record = phone.store.get(entity, entityId);
-  if (entity === 'readings') closeUp(phone, tx, record);
-  tx.remove(entity, record);
-  tx.dequeue(queueIdOf(entity, entityId));
-}
+import { discard } from './discard.js';
+import { queueIdOf } from './queue.js';
 
 /** The changes that leave a reading the litres before or after another's, if it has any. */
 function trimmedBy(other, reading, shift) {

@@ -8,6 +8,7 @@ import { mayEnterBranch } from '../roles.js';
 import { entriesOf, fingerprintOf } from './entries.js';
 import { coverCredit } from './masterData.js';
 import { lostItemFor, takeServerCopy } from './merge.js';
+import { countPast } from './numbering.js';
 import { placeFor } from './place.js';
 import { needsFix, pendingAgain, queueIdOf } from './queue.js';
 
@@ -60,6 +61,7 @@ async function compareShifts(link, session, caller, place) {
       await takeEntries(merging, sheet.shift.id, entries);
     }
     for (const id of missing) await queueLost(merging, id, []);
+    countPast(store, tx, arrived);
     place.moveTo(tx, { after: place.after, toCompare }, cursor);
   });
   return { entries: arrived, more: true };
@@ -81,6 +83,7 @@ async function followFeed(link, session, caller, { after, moveTo }, atOnce) {
     const unknown = difference(Object.keys(byShift), heldIds);
     const known = difference(Object.keys(byShift), unknown);
     for (const id of known) await takeEntries({ ...link, tx, user }, id, byShift[id]);
+    countPast(store, tx, entries);
 
     const toCompare = after
       ? union(unknown, difference(compact(store.queue().map(shiftNamedBy)), heldIds))
