@@ -14,7 +14,7 @@ const lineFor = (lines, meterId) => lines.find((line) => line.meterId === meterI
 const takingsOf = (line) => sum(SALE_TYPES, (kind) => line[kind]);
 
 /** The body's lines, one for each meter. */
-export const claimedLines = (body, { decimals }) =>
+const claimedLines = (body, { decimals }) =>
   Object.entries(groupBy(body.lines, 'meterId')).map(([meterId, lines]) => ({
     meterId,
     qty: totalOf(lines, 'qty', LITRE_PLACES),

@@ -24,7 +24,7 @@ const footingOf = ({ lines, currencies }, invoiced) => ({
 });
 
 /** What has happened since a settlement counted the employee's records, as `{ kind, record }`. */
-export function changesSince(settlement, employee, { sheet, statement }) {
+function changesSince(settlement, employee, { sheet, statement }) {
   const countedAt = countedRevisions(settlement.counted);
   const behind = recordsBehind(employee, statement);
   const changes = COUNTED_ENTITIES.flatMap((entity) => {
@@ -43,11 +43,15 @@ export function changesSince(settlement, employee, { sheet, statement }) {
 
 export const hasAnythingToSettle = ({ lines, movements }) => lines.length + movements.length > 0;
 
-/** Whether a shift can become `closed`: its meters are read, and everyone in it is settled. */
+/** Whether a shift can become `closed`: everyone in it is settled, for every meter that they held. */
 export function isReadyToClose({ shift, readings, invoices, movements, settlements }) {
-  const settledIds = new Set(settlements.map(({ employeeId }) => employeeId));
-  const records = [...readings, ...invoices.filter(isSold), ...movements.filter(hasMoved)];
-  return shift.state === 'closing' && records.every(({ employeeId }) => settledIds.has(employeeId));
+  const countedFor = new Map(settlements.map(({ employeeId, counted }) => [employeeId, counted]));
+  const takings = [...invoices.filter(isSold), ...movements.filter(hasMoved)];
+  return (
+    shift.state === 'closing' &&
+    readings.every(({ id, employeeId }) => countedFor.get(employeeId)?.readings[id]) &&
+    takings.every(({ employeeId }) => countedFor.has(employeeId))
+  );
 }
 
 /**

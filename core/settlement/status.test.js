@@ -3,7 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { voidMovement } from '../phone/cash.js';
 import { reverseInvoice, voidInvoice } from '../phone/corrections.js';
 import { correctReading } from '../phone/readings.js';
-import { closeAt, createTestPhone, openAt, sell } from '../testing/phone.js';
+import { closeAt, createTestPhone, handOverAt, openAt, sell } from '../testing/phone.js';
 import { awaitedPhones } from './status.js';
 import { move, settle, viewOf, workShift } from './testing/counts.js';
 
@@ -94,4 +94,17 @@ test('a phone is awaited while it sells, or while invoices that it signed for ar
     ],
   );
   assert.deepEqual(awaitedPhones(sheet, 'D04'), []);
+});
+
+test('a shift stays unsettled while someone who was settled early has held a meter since', async () => {
+  phone = await createTestPhone();
+  shift = await openAt(phone);
+  await handOverAt(phone, shift, '1100', 'e2');
+  await settle(phone, shift, { sar: '233' });
+  await handOverAt(phone, shift, '1200', 'e1');
+  await closeAt(phone, shift, '1300');
+  await settle(phone, shift, { employeeId: 'e2', sar: '233' });
+  assert.equal(phone.store.get('shifts', shift.id).state, 'closing');
+  await settle(phone, shift, { sar: '466', reason: 'Came back' });
+  assert.equal(phone.store.get('shifts', shift.id).state, 'closed');
 });

@@ -2,7 +2,8 @@ import groupBy from 'lodash/groupBy.js';
 import { ENTITIES, shiftIdOf } from '#core/records/index.js';
 import { emptySheet } from '#core/records/sheet.js';
 import { neighbourShiftIds } from './neighbours.js';
-import { lastPosition, numberKeyOf, putRows, recordIn, rowOf, whereAmong } from './table.js';
+import { mayFinishShift } from './rules/shifts.js';
+import { numberKeyOf, putRecords, recordIn, whereAmong } from './table.js';
 
 const KEPT_DIGESTS = 20;
 const SMALL_TABLES = ENTITIES.filter((entity) => entity !== 'invoices');
@@ -75,7 +76,8 @@ async function neighboursOf(trx, master, desk, sends) {
 }
 
 function needsInvoices({ entity, shiftId, record }, desk) {
-  const mayBeSettled = record.state === 'closing' && desk.sheet(shiftId)?.settlements.length > 0;
+  const mayBeSettled =
+    mayFinishShift(entity, record) && desk.sheet(shiftId)?.settlements.length > 0;
   return entity === 'settlements' || record.reversesId || mayBeSettled;
 }
 
@@ -103,11 +105,9 @@ export async function openDesk(trx, master, sends) {
   return desk;
 }
 
-export async function saveDesk(trx, desk) {
-  const last = await lastPosition(trx, 'records');
-  const shiftOf = ({ entity, record }) => desk.sheet(shiftIdOf(entity, record)).shift;
-  await putRows(
+export const saveDesk = (trx, desk) =>
+  putRecords(
     trx,
-    desk.changes().map((entry, index) => rowOf(entry, shiftOf(entry), last + 1 + index)),
+    desk.changes(),
+    ({ entity, record }) => desk.sheet(shiftIdOf(entity, record)).shift,
   );
-}

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { fail } from '#core/errors.js';
 import { isOpen } from '#core/records/sheet.js';
+import { COUNTED_ENTITIES } from '#core/settlement/counted.js';
 import { isReadyToClose } from '#core/settlement/status.js';
 import { isRunning, stretchesOf } from '#core/shifts/meters.js';
 import { closingsOf, directionOf, holds } from './stretches.js';
@@ -81,6 +82,12 @@ export function admitShift(shift, context) {
   if (earlier) fail('earlierShiftOpen', { shiftId: earlier.shift.id });
   return [shift];
 }
+
+/** Whether a record can leave a shift with nobody to settle, as a void or a correction can too. */
+export const mayFinishShift = (entity, { state, revision }) =>
+  entity === 'settlements' ||
+  state === 'closing' ||
+  (revision > 1 && COUNTED_ENTITIES.includes(entity));
 
 /** Where two phones each settled a part of a shift, only the server sees that it is done. */
 export function closeIfSettled(shiftId, desk) {
