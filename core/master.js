@@ -33,13 +33,17 @@ export function indexMaster(tables = {}) {
 
   const companyOf = (branchId) => need('companies', need('branches', branchId).companyId);
 
+  const baseCurrencyOfCompany = (companyId) =>
+    need('currencies', need('companies', companyId).baseCurrencyId);
+
   return {
     tables,
     get,
     need,
     list,
     companyOf,
-    baseCurrencyOf: (branchId) => need('currencies', companyOf(branchId).baseCurrencyId),
+    baseCurrencyOfCompany,
+    baseCurrencyOf: (branchId) => baseCurrencyOfCompany(need('branches', branchId).companyId),
     productOf: (meterId) => need('products', need('meters', meterId).productId),
     fiscalYearOn: (companyId, date) =>
       list('fiscalYears', { companyId }).find(({ start, end }) => start <= date && date <= end),
@@ -58,3 +62,9 @@ export function nameOf(row, language) {
   const names = namesOf(row);
   return names[language] ?? names.en;
 }
+
+/** A table with `changed` rows in place of their old selves, and new ones at its end. */
+export const withRows = (rows, changed) =>
+  changed.length === 0
+    ? rows
+    : [...new Map([...rows, ...changed].map((row) => [row.id, row])).values()];

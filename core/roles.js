@@ -13,12 +13,19 @@ const ROLES_BY_DUTY = {
 
 export const may = (user, duty) => user.role === 'admin' || ROLES_BY_DUTY[duty].includes(user.role);
 
+/** The branches that a user may enter. Undefined stands for all of them. */
+export const branchIdsOf = (user) => (user.role === 'admin' ? undefined : user.allowedBranchIds);
+
 export const mayEnterBranch = (user, branchId) =>
   user.role === 'admin' || user.allowedBranchIds.includes(branchId);
 
+export function requireBranch(user, branchId) {
+  if (!mayEnterBranch(user, branchId)) fail('branchNotAllowed');
+}
+
 export function requireDuty(user, duty, branchId) {
   if (!may(user, duty)) fail('notPermitted');
-  if (branchId && !mayEnterBranch(user, branchId)) fail('branchNotAllowed');
+  if (branchId) requireBranch(user, branchId);
 }
 
 const CASHIER_RECORDS = {

@@ -14,7 +14,7 @@ export const reportFor = ({ subject, type }) => REPORTS[subject][type];
 
 export const reportContext = ({ companyId }, master) => ({
   master,
-  base: master.need('currencies', master.need('companies', companyId).baseCurrencyId),
+  base: master.baseCurrencyOfCompany(companyId),
 });
 
 /** Gives a table's facts of one shift, each marked with that shift and worked out only once. */

@@ -12,6 +12,10 @@ export function litresBetween(from, to, maxReading) {
   return run.lt(0) ? run.plus(maxReading) : run;
 }
 
+/** 1 if the short way from one meter value to another is forward, -1 if it is back, else 0. */
+export const directionOf = (from, to, maxReading) =>
+  litresBetween(to, from, maxReading).cmp(litresBetween(from, to, maxReading));
+
 /** What a closed reading metered, test litres included. */
 export const meteredQty = ({ opening, closing, maxReading }) =>
   litres(litresBetween(opening, closing, maxReading));

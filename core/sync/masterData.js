@@ -1,11 +1,11 @@
-import { MASTER_TABLES } from '../master.js';
+import { MASTER_TABLES, withRows } from '../master.js';
 import { mayEnterBranch } from '../roles.js';
 import { timestamp } from '../time.js';
 
 const REFRESH_EVERY_MS = 15 * 60_000;
 
 /** Users who see the same branches share their cursors. */
-export const scopeOf = (user) =>
+export const branchesKeyOf = (user) =>
   user.role === 'admin' ? 'all' : JSON.stringify([...user.allowedBranchIds].sort());
 
 /** Whether a full reply for this user would list a row, if the server still had it. */
@@ -24,9 +24,7 @@ function wouldList(reply, user, table, row) {
 function mergeTable(table, held = [], reply, user) {
   const gone = reply.full ? held.filter((row) => wouldList(reply, user, table, row)) : [];
   const removed = [...gone, ...(reply.removed?.[table] ?? [])];
-  const changed = [...removed.map((row) => ({ ...row, removed: true })), ...reply[table]];
-  if (changed.length === 0) return held;
-  return [...new Map([...held, ...changed].map((row) => [row.id, row])).values()];
+  return withRows(held, [...removed.map((row) => ({ ...row, removed: true })), ...reply[table]]);
 }
 
 // Cursors mean nothing once the tables themselves were lost to damage.
@@ -34,12 +32,12 @@ const cursorsIn = (store) => store.value('master') && store.value('syncMasterCur
 
 export function isMasterDue({ store, now }, user) {
   const age = Math.abs(now() - Date.parse(store.value('masterRefreshedAt')));
-  return !(cursorsIn(store)?.[scopeOf(user)] && age < REFRESH_EVERY_MS);
+  return !(cursorsIn(store)?.[branchesKeyOf(user)] && age < REFRESH_EVERY_MS);
 }
 
 /** A question for the master data's changes `since` a cursor, and the way to `take` its reply. */
 export function askMaster({ store, now }, user) {
-  const scope = scopeOf(user);
+  const branchesKey = branchesKeyOf(user);
   const before = cursorsIn(store);
 
   const take = (reply) =>
@@ -51,11 +49,11 @@ export function askMaster({ store, now }, user) {
       if (tables.some(([name, rows]) => rows !== held[name])) {
         tx.set('master', Object.fromEntries(tables));
       }
-      tx.set('syncMasterCursors', { ...before, [scope]: reply.cursor });
+      tx.set('syncMasterCursors', { ...before, [branchesKey]: reply.cursor });
       tx.set('masterRefreshedAt', timestamp(now()));
       return true;
     });
-  return { since: before?.[scope], take };
+  return { since: before?.[branchesKey], take };
 }
 
 export async function refreshMaster(link, { user, token }) {

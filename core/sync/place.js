@@ -1,5 +1,5 @@
 import { timestamp } from '../time.js';
-import { scopeOf } from './masterData.js';
+import { branchesKeyOf } from './masterData.js';
 import { needsFix, pendingAgain } from './queue.js';
 
 /**
@@ -7,16 +7,17 @@ import { needsFix, pendingAgain } from './queue.js';
  * shifts that it has yet `toCompare` whole. `moveTo` goes in the write that takes a reply in.
  */
 export function placeFor({ store, now }, user) {
-  const scope = scopeOf(user);
+  const branchesKey = branchesKeyOf(user);
   const places = store.value('syncPlaces');
 
   function moveTo(tx, place, cursor) {
     // Restoring a backup clears the places, and a reply that was on its way must not undo that.
-    if (store.value('syncPlaces') === places) tx.set('syncPlaces', { ...places, [scope]: place });
+    if (store.value('syncPlaces') === places)
+      tx.set('syncPlaces', { ...places, [branchesKey]: place });
     tx.set('syncSeen', cursor);
     tx.set('lastSyncAt', timestamp(now()));
   }
-  return { toCompare: [], ...places?.[scope], moveTo };
+  return { toCompare: [], ...places?.[branchesKey], moveTo };
 }
 
 /** With no place in the feed, the next pull compares every shift and resends what is missing. */

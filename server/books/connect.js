@@ -1,6 +1,6 @@
 import { commit } from '../db/commit.js';
 import { currentMaster } from '../master/current.js';
-import { baseCurrencyOf, PARTY_JOBS } from './entries.js';
+import { PARTY_JOBS } from './entries.js';
 import { addLink, changeLink, LINKED_TABLES, linkOf } from './links.js';
 import { compareTable, lackOf } from './masterRows.js';
 import { progressOf } from './outbox.js';
@@ -16,7 +16,7 @@ function accountProblem(job, matches) {
 }
 
 function chartProblems(chart, { master, company }) {
-  const ours = baseCurrencyOf(master, company.id).code;
+  const ours = master.baseCurrencyOfCompany(company.id).code;
   if (chart.currency !== ours)
     return [{ code: 'booksOtherCurrency', params: { ours, theirs: chart.currency } }];
   return Object.entries(company.accounts).flatMap(([job, code]) => {

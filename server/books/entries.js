@@ -6,9 +6,6 @@ import { mergeLines, reversed } from '#core/journal/lines.js';
 /** The accounts that are kept for each customer or employee. */
 export const PARTY_JOBS = ['customers', 'employeeCash', 'employeeDues'];
 
-export const baseCurrencyOf = (master, companyId) =>
-  master.need('currencies', master.need('companies', companyId).baseCurrencyId);
-
 export const sourceOf = (reference) => reference.split('/')[0];
 
 export const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();

@@ -2,12 +2,11 @@ import { Readable } from 'node:stream';
 import { z } from 'zod';
 import { fail } from '#core/errors.js';
 import * as field from '#core/records/fields.js';
-import { mayEnterBranch } from '#core/roles.js';
+import { scopeOf } from '#core/reports/scope.js';
 import { currentCursor, isKnownCursor } from '../db/commit.js';
 import { currentMaster } from '../master/current.js';
 import { filter } from '../records/schemas.js';
 import { lastPosition } from '../records/table.js';
-import { baseCurrencyOf } from './entries.js';
 import { csvJournal } from './export/csv.js';
 import { hledgerJournal } from './export/hledger.js';
 import { jsonJournal } from './export/json.js';
@@ -25,23 +24,15 @@ const CURSOR = /^(\d{1,15})-(.{1,100})$/;
 const schema = {
   summary: 'A company’s journal entries in the user’s branches, in the order they were made',
   querystring: z.object({
-    companyId: field.code,
+    companyId: filter(field.code).describe('Needed where the user’s branches leave a choice'),
     branchId: filter(field.code),
     from: filter(field.date).describe('The first posting date'),
     to: filter(field.date).describe('The last posting date'),
-    format: z.enum(Object.keys(FORMATS)).default('json'),
+    format: filter(z.enum(Object.keys(FORMATS))).describe('Without it, json'),
     cursor: filter(z.string().regex(CURSOR, 'expected the `cursor` of an earlier answer')),
     limit: filter(z.coerce.number().int().min(1)).describe('Without it, every entry'),
   }),
 };
-
-function readableBranches(master, user, { companyId, branchId }) {
-  const ids = master.tables.branches
-    .filter((branch) => branch.companyId === companyId && mayEnterBranch(user, branch.id))
-    .map(({ id }) => id)
-    .filter((id) => !branchId || id === branchId);
-  return ids.length > 0 ? ids : fail('branchNotAllowed');
-}
 
 async function positionAt(db, cursor) {
   const [, position, commitCursor] = CURSOR.exec(cursor);
@@ -68,12 +59,12 @@ async function spanOf(db, filters, { cursor, limit }) {
 
 export default async function journalRoute(app) {
   app.get('/journal', { config: { duty: 'readBooks' }, schema }, async ({ user, query }, reply) => {
-    const { companyId, from, to } = query;
     const master = await currentMaster(app.db);
-    const base = baseCurrencyOf(master, companyId);
-    const filters = { companyId, from, to, branchIds: readableBranches(master, user, query) };
+    const { companyId, branchIds, from, to } = scopeOf(user, query, master);
+    const base = master.baseCurrencyOfCompany(companyId);
+    const filters = { companyId, from, to, branchIds };
     const { cursor, more, ...span } = await spanOf(app.db, filters, query);
-    const { type, write } = FORMATS[query.format];
+    const { type, write } = FORMATS[query.format ?? 'json'];
     const text = write(journalPages(app.db, { ...filters, ...span }), {
       master,
       base,

@@ -5,7 +5,7 @@ import { commit } from '../db/commit.js';
 import { deliverNext } from './deliver.js';
 import { changeLink, linkOf, listLinks } from './links.js';
 import { dueEntries, retryAtOnce, rewindTo } from './outbox.js';
-import { refreshMaster } from './refresh.js';
+import { refreshFromBooks } from './refresh.js';
 import { SYSTEMS } from './systems.js';
 import { takeTurn } from './turns.js';
 
@@ -46,7 +46,7 @@ export async function catchUp(server, companyId, { recheck = false } = {}) {
     await commit(work.db, (trx) => retryAtOnce(trx, companyId));
     if (recheck) await commit(work.db, (trx) => rewindTo(trx, companyId, link.startsAfter));
     while (await deliverNext(work));
-    await refreshMaster(work);
+    await refreshFromBooks(work);
   }
   while (!(await workOn(server, link, task))) await sleep(LOOK_EVERY_MS);
 }
@@ -59,7 +59,7 @@ async function keepUp(server, link) {
     isEqual((await linkOf(db, link.companyId))?.settings, link.settings);
   await workOn(server, link, async (work) => {
     while ((await deliverNext(work)) && !isStale(link, now()) && (await isStillLinked()));
-    if (isStale(link, now())) await refreshMaster(work);
+    if (isStale(link, now())) await refreshFromBooks(work);
   });
 }
 

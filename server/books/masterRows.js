@@ -1,7 +1,6 @@
 import { decimal, fixed, multiply, PRICE_PLACES } from '#core/money.js';
 import { withoutBlanks } from '#core/records/index.js';
 import { MASTER_SCHEMAS } from '#core/records/master.js';
-import { moneyPlacesOf } from '../master/balances.js';
 import { codeOf, qualifiedId } from './entries.js';
 
 // A row is known in the books by its id, unless its table names another `key`.
@@ -23,7 +22,7 @@ const TABLES = {
       ...customer,
       balance: fixed(
         decimal(customer.balance).plus(creditOnItsWay(id)),
-        moneyPlacesOf(master, company.id),
+        master.baseCurrencyOfCompany(company.id).decimals,
       ),
     }),
   },

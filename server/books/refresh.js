@@ -79,7 +79,7 @@ async function takeMaster({ db, books, now }, companyId) {
 }
 
 /** Takes the company's master data and users' roles from its books, and notes the first problem. */
-export async function refreshMaster(work) {
+export async function refreshFromBooks(work) {
   const { companyId } = work.link;
   const [problem] = await takeMaster(work, companyId).catch((error) => {
     if (!isRefusal(error)) throw error;

@@ -4,14 +4,14 @@ import groupBy from 'lodash/groupBy.js';
 import * as field from '#core/records/fields.js';
 import { DATE_ORDERS } from '../spreadsheet/dates.js';
 import { editableTables } from '../spreadsheet/export.js';
-import { readSheets, writeSheets } from '../spreadsheet/files.js';
+import { readSpreadsheets, writeSpreadsheets } from '../spreadsheet/files.js';
 import { importSheets } from '../spreadsheet/import.js';
 import { templateTables } from '../spreadsheet/template.js';
 import { databaseCommand, requireNewPath, withDatabase } from './command.js';
 
 async function write(path, tables, options) {
   requireNewPath(path);
-  await writeSheets(path, tables, options);
+  await writeSpreadsheets(path, tables, options);
   console.log(`Wrote ${path}. Edit it, then: fuel-station master import ${path}`);
 }
 
@@ -25,7 +25,7 @@ function describeChange({ layout, row, earlier }) {
 }
 
 async function importCommand(db, paths, options) {
-  const { changes, notes } = await importSheets(db, await readSheets(paths), options);
+  const { changes, notes } = await importSheets(db, await readSpreadsheets(paths), options);
   for (const note of notes) console.log(`Note: ${note}`);
   for (const [title, ofTable] of Object.entries(groupBy(changes, 'layout.title'))) {
     const edits = ofTable.filter(({ earlier }) => earlier);

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
-import { indexMaster, MASTER_TABLES } from '#core/master.js';
+import { indexMaster, MASTER_TABLES, withRows } from '#core/master.js';
 
 const KEPT_VERSIONS = 8;
 const NOTHING = {
@@ -44,11 +44,6 @@ async function nearestCopy(db) {
   return history.map(({ stamp }) => copies.get(stamp)).find(Boolean) ?? NOTHING;
 }
 
-const overlay = (rows, changed) =>
-  changed.length === 0
-    ? rows
-    : [...new Map([...rows, ...changed].map((row) => [row.id, row])).values()];
-
 /** The master data as this connection or transaction sees it, indexed. Its rows are shared. */
 export async function currentMaster(db) {
   const latest = await latestVersion(db);
@@ -58,7 +53,7 @@ export async function currentMaster(db) {
   const earlier = await nearestCopy(db);
   // The copy may date from the middle of its commit, so that commit is read again.
   const changed = await masterRowsAfter(db, earlier.seq - 1);
-  const tableOf = (table) => [table, overlay(earlier.master.tables[table], changed[table])];
+  const tableOf = (table) => [table, withRows(earlier.master.tables[table], changed[table])];
   const master = indexMaster(Object.fromEntries(MASTER_TABLES.map(tableOf)));
 
   copies.set(latest.stamp, { ...latest, master });

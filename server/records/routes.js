@@ -1,7 +1,7 @@
 import isPlainObject from 'lodash/isPlainObject.js';
 import { fail } from '#core/errors.js';
 import { ENTITIES } from '#core/records/index.js';
-import { may, mayEnterBranch } from '#core/roles.js';
+import { branchIdsOf, requireBranch } from '#core/roles.js';
 import { statementFigures, statementOf } from '#core/settlement/statement.js';
 import { statusOf } from '../http/errors.js';
 import { currentMaster } from '../master/current.js';
@@ -12,13 +12,9 @@ import { idParams, listQuery, putSchema, refusalsQuery } from './schemas.js';
 import { readSheet } from './sheets.js';
 import { recordIn } from './table.js';
 
-function requireBranch(user, branchId) {
-  if (!mayEnterBranch(user, branchId)) fail('branchNotAllowed');
-}
-
 /** The branches that a list covers. Undefined stands for all of them. */
 function branchIdsFor(user, branchId) {
-  if (!branchId) return may(user, 'administer') ? undefined : user.allowedBranchIds;
+  if (!branchId) return branchIdsOf(user);
   requireBranch(user, branchId);
   return [branchId];
 }

@@ -24,12 +24,12 @@ async function sheetsInFile(path) {
 }
 
 /** The sheets in workbooks, CSV files and folders of CSV files, each as `{ name, rows }`. */
-export async function readSheets(paths) {
+export async function readSpreadsheets(paths) {
   const sheetsAt = async (path) => {
     const found = await stat(path);
     if (found.isDirectory()) {
       const names = (await readdir(path)).filter((name) => TEXT_FILE.test(name));
-      return readSheets(names.map((name) => join(path, name)));
+      return readSpreadsheets(names.map((name) => join(path, name)));
     }
     if (found.size > MAX_FILE_MB * 2 ** 20) throw new Error(`"${path}" is over ${MAX_FILE_MB} MB.`);
     return sheetsInFile(path);
@@ -73,5 +73,5 @@ async function writeFolder(path, tables, arabic) {
 }
 
 /** Writes master tables as a workbook or, for any other name, as a folder of CSV files. */
-export const writeSheets = (path, tables, { arabic = false } = {}) =>
+export const writeSpreadsheets = (path, tables, { arabic = false } = {}) =>
   (WORKBOOK.test(path) ? writeWorkbook : writeFolder)(path, tables, arabic);

@@ -1,10 +1,15 @@
 import { decimal, fixed, isZero, plain } from '#core/money.js';
-import { moneyPlacesOf } from '../master/balances.js';
 import { refuse } from './problems.js';
+
+const ALL_NINES = /^9+(\.9+)?$/;
 
 // Meters and balances move with every shift, so a sheet is out of date as soon as it is written.
 
 function meter({ row, earlier, place }, _facts, report) {
+  if (row.maxReading !== earlier?.maxReading && ALL_NINES.test(plain(row.maxReading))) {
+    const turn = 10 ** row.maxReading.indexOf('.');
+    report.note(place, `Max reading is where the meter shows zero again, so probably ${turn}.`);
+  }
   if (!earlier?.lastReadingId || row.lastReading === earlier.lastReading) return row;
   report.note(
     place,
@@ -31,7 +36,7 @@ const repeats = (imported, { amount, date }) =>
 
 /** The sheet's balance, plus the credit sales that it does not include. */
 function customer({ row, earlier, typed }, { master, balancesAt, laterSales }) {
-  const places = moneyPlacesOf(master, row.companyId);
+  const places = master.baseCurrencyOfCompany(row.companyId).decimals;
   const importedBalance = { amount: fixed(row.balance, places), date: balancesAt };
   if (!earlier) return { ...row, balance: importedBalance.amount, importedBalance };
 

@@ -1,4 +1,4 @@
-import { mayEnterBranch } from '#core/roles.js';
+import { branchIdsOf, mayEnterBranch } from '#core/roles.js';
 import { entriesOf, fingerprintOf } from '#core/sync/entries.js';
 import { currentCursor, readTogether } from '../db/commit.js';
 import { changesAfter, headPosition, startingShiftIds } from '../records/changes.js';
@@ -10,7 +10,7 @@ export const RECORDS_PER_REPLY = 500;
 /** The changes after a position. With none, where to start and which shifts to take whole. */
 export const changesFor = ({ db, now }, user, after) =>
   readTogether(db, async (trx) => {
-    const branchIds = user.role === 'admin' ? undefined : user.allowedBranchIds;
+    const branchIds = branchIdsOf(user);
     const cursor = await currentCursor(trx);
     if (after) {
       return {

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { fail } from '#core/errors.js';
 import { commit, readTogether } from '../../db/commit.js';
 import { currentMaster } from '../../master/current.js';
-import { baseCurrencyOf, outgoing } from '../entries.js';
+import { outgoing } from '../entries.js';
 import { linkOf } from '../links.js';
 import { advanceTo, release, waitingIn, waitingPages } from '../outbox.js';
 import { csvHeading, csvRows } from './csv.js';
@@ -27,7 +27,7 @@ export const batchesOf = (db, companyId) =>
 /** Gives the number of entries. The file appears whole or not at all, and never replaces another. */
 async function writeBatch(db, { waiting, format }, recovered, path) {
   const master = await currentMaster(db);
-  const options = { ...format, base: baseCurrencyOf(master, waiting.companyId) };
+  const options = { ...format, base: master.baseCurrencyOfCompany(waiting.companyId) };
   let count = 0;
   async function* text() {
     yield csvHeading(options);
@@ -49,7 +49,7 @@ async function writeBatch(db, { waiting, format }, recovered, path) {
 }
 
 async function recoverForgottenBatches(db, companyId, dir) {
-  const base = baseCurrencyOf(await currentMaster(db), companyId);
+  const base = (await currentMaster(db)).baseCurrencyOfCompany(companyId);
   const known = (await batchesOf(db, companyId)).map(({ number }) => number);
   await mkdir(dir, { recursive: true });
   for (const name of await readdir(dir)) {

@@ -2,8 +2,8 @@ import takeWhile from 'lodash/takeWhile.js';
 import { checkField, fail } from '#core/errors.js';
 import { revise } from '#core/records/revisions.js';
 import { carryClosing } from '#core/shifts/carry.js';
-import { checkClosing, isRunning } from '#core/shifts/meters.js';
-import { closingsOf, directionOf, holds, pumped } from './stretches.js';
+import { checkClosing, directionOf, isRunning } from '#core/shifts/meters.js';
+import { closingsOf, holds, pumped } from './stretches.js';
 
 /** The reading that one names as before it or, if it names none, the one before it in order. */
 export function previousOf(reading, stretches) {

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
+import reject from 'lodash/reject.js';
 import unionBy from 'lodash/unionBy.js';
 import { fail } from '#core/errors.js';
 import { plain } from '#core/money.js';
@@ -8,13 +9,13 @@ import { checkCompanyRow } from '#core/shifts/checks.js';
 import { checkClosing, isRunning } from '#core/shifts/meters.js';
 import { flagged } from './flags.js';
 import { carryForward, followPrevious, previousOf } from './openings.js';
-import { inMeterOrder, overlapWith, pumped } from './stretches.js';
+import { inPumpingOrder, overlapWith, pumped } from './stretches.js';
 
 /** A meter's readings on the desk, in order, with `changed` in place of their stored copies. */
 export function stretchesOn(desk, pointId, meterId, changed = []) {
   const held = desk.sheetsAt(pointId).flatMap(({ readings }) => readings);
   const own = held.filter((reading) => reading.meterId === meterId);
-  return inMeterOrder(unionBy(changed, own, 'id'));
+  return inPumpingOrder(unionBy(changed, own, 'id'));
 }
 
 /** A closing can meet a stored copy whose opening or test litres its phone had not seen. */
@@ -39,8 +40,13 @@ function requirePrefilled(reading, stretches, meter) {
   fail('openingNotPrefilled', { last: plain(last) });
 }
 
-function requireOwnLitres(reading, stretches) {
-  const other = overlapWith(reading, stretches);
+function requireOwnLitres(reading, stretches, desk) {
+  // One that a closed shift left running holds no litres, unless and until its closing comes.
+  const wasLeftRunning = (one) =>
+    isRunning(one) &&
+    one.shiftId !== reading.shiftId &&
+    desk.sheet(one.shiftId).shift.state === 'closed';
+  const other = overlapWith(reading, reject(stretches, wasLeftRunning));
   if (!other) return;
   // A reading that is not here may have gone in a join, and would be awaited for ever.
   if (previousOf(reading, stretches)) awaitPreviousClosing(reading, stretches);
@@ -77,7 +83,7 @@ export function admitReading(merged, context) {
   const stretches = stretchesWith(...moved);
 
   if (reading.opening !== stored?.opening || reading.closing !== stored.closing) {
-    requireOwnLitres(reading, stretches);
+    requireOwnLitres(reading, stretches, desk);
   }
   if (!may(user, 'supervise')) requirePrefilled(reading, stretches, meter);
 

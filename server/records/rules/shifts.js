@@ -5,8 +5,8 @@ import { fail } from '#core/errors.js';
 import { isOpen } from '#core/records/sheet.js';
 import { COUNTED_ENTITIES } from '#core/settlement/counted.js';
 import { isReadyToClose } from '#core/settlement/status.js';
-import { isRunning, stretchesOf } from '#core/shifts/meters.js';
-import { closingsOf, directionOf, holds } from './stretches.js';
+import { directionOf, isRunning, stretchesOf } from '#core/shifts/meters.js';
+import { closingsOf, holds } from './stretches.js';
 
 const openingsOf = ({ shift, readings }) =>
   shift.openings ??

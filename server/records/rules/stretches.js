@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 import { sum } from '#core/money.js';
-import { covers, isRunning, litresBetween, meteredQty } from '#core/shifts/meters.js';
+import { covers, isRunning, meteredQty } from '#core/shifts/meters.js';
 
 export const pumped = (reading) => !isRunning(reading) && reading.closing !== reading.opening;
 
@@ -12,12 +12,8 @@ export const closingsOf = ({ closing, edits = [] }) => [
   ...edits.map(({ was }) => was.closing),
 ];
 
-/** 1 if the short way from one meter value to another is forward, -1 if it is back, else 0. */
-export const directionOf = (from, to, maxReading) =>
-  litresBetween(to, from, maxReading).cmp(litresBetween(from, to, maxReading));
-
 /** One meter's readings by time, but each after the one that it names, whatever its clock said. */
-export function inMeterOrder(readings) {
+export function inPumpingOrder(readings) {
   const byId = new Map(readings.map((reading) => [reading.id, reading]));
   const turns = new Map();
   function turnOf({ id, previousId, recordedAt }) {

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { startStation } from '../../records/testing/station.js';
 import { editableTables } from '../export.js';
-import { readSheets, writeSheets } from '../files.js';
+import { readSpreadsheets, writeSpreadsheets } from '../files.js';
 import { importSheets } from '../import.js';
 
 /** A real station, with an administrator's way to export and import its sheets. */
@@ -11,7 +11,7 @@ export async function openOffice(t, serverOptions) {
   const pathOf = (name) => resolve(station.dataDir, name);
 
   const importSaved = async (names, options) =>
-    importSheets(station.db, await readSheets(names.map(pathOf)), options);
+    importSheets(station.db, await readSpreadsheets(names.map(pathOf)), options);
 
   /** Saves and imports `{ fileName: contents }`. */
   async function importFiles(files, options) {
@@ -20,7 +20,7 @@ export async function openOffice(t, serverOptions) {
   }
 
   const exportTo = async (name, options) =>
-    writeSheets(pathOf(name), await editableTables(station.db), options);
+    writeSpreadsheets(pathOf(name), await editableTables(station.db), options);
 
   return { ...station, pathOf, importSaved, importFiles, exportTo };
 }
