@@ -18,6 +18,11 @@ export function fail(code, params) {
   throw new StationError(code, params);
 }
 
+/** For a promise's `catch`: turns a fault of the device into a refusal that people can act on. */
+export const failingAs = (code) => (cause) => {
+  throw Object.assign(new StationError(code), { cause });
+};
+
 /** Runs one field's check. A refusal is noted under `field`, and the result is then undefined. */
 export function checkField(problems, field, check) {
   try {

@@ -4,8 +4,7 @@ import { fail } from '../errors.js';
 import * as field from '../records/fields.js';
 import { ENTITIES, SCHEMAS } from '../records/index.js';
 import { MASTER_SCHEMAS } from '../records/master.js';
-import { SHEET_TABLES } from '../records/sheet.js';
-import { isForServer } from '../store/records.js';
+import { isForServer, SHEET_TABLES } from '../records/sheet.js';
 
 // A checksum shows that a file is whole, not that this app wrote it. So what it holds is checked
 // before it is stored.

@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy.js';
 import noop from 'lodash/noop.js';
+import { failingAs } from '../errors.js';
 import { timeOn } from '../phone/phone.js';
 import { requireDuty } from '../roles.js';
-import { failingAs } from '../store/volumes.js';
 import { SCHEMA_VERSION, writeBackup } from './format.js';
 
 const KEPT_BY_KIND = { backup: 1, safety: 3 };

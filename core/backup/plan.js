@@ -2,8 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
 import { ENTITIES, shiftIdOf } from '../records/index.js';
 import { reconcile } from '../records/revisions.js';
-import { isDraft, isSold } from '../records/sheet.js';
-import { isForServer } from '../store/records.js';
+import { isDraft, isForServer, isSold } from '../records/sheet.js';
 import { isOnlyHere, queueIdOf } from '../sync/queue.js';
 
 const MOVED_BY_A_JOIN = ['invoices', 'movements'];

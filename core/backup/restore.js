@@ -2,9 +2,9 @@ import differenceBy from 'lodash/differenceBy.js';
 import intersectionBy from 'lodash/intersectionBy.js';
 import mapValues from 'lodash/mapValues.js';
 import { fail } from '../errors.js';
-import { SHEET_TABLES } from '../records/sheet.js';
+import { isDraft, isForServer, SHEET_TABLES } from '../records/sheet.js';
 import { requireDuty } from '../roles.js';
-import { highestCounter, isForServer } from '../store/records.js';
+import { highestCounter } from '../store/counter.js';
 import { compareWithServer } from '../store/repair.js';
 import { checkHead, checkRecord, checkSheet } from './contents.js';
 import { saveBackup, tidyFolder } from './create.js';
@@ -65,9 +65,7 @@ function restoreMaster(store, tx, tables) {
 }
 
 const isHistory = ({ shift, invoices, queue }) =>
-  shift.state === 'closed' &&
-  queue.length === 0 &&
-  invoices.every(({ state }) => state !== 'draft');
+  shift.state === 'closed' && queue.length === 0 && !invoices.some(isDraft);
 
 /** Writes a sheet of history that the phone lacks where nothing sees it yet. Tells if it did. */
 const stage = (store, sheet, steps) =>

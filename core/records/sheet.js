@@ -13,6 +13,9 @@ export const isSold = (invoice) => invoice.state === 'saved';
 
 export const isDraft = (record) => record.state === 'draft';
 
+/** Drafts, and drafts that were voided, stay on the phone. */
+export const isForServer = (entity, record) => entity !== 'invoices' || record.number !== undefined;
+
 export const isOpen = (shift) => shift.state === 'open';
 
 /** Everyone with a part in the shift, in the order that they joined it. */

@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize.js';
-import { decimal, fixed, litres, sum } from '../money.js';
+import { decimal, litres, sum } from '../money.js';
 import { invoiceNumberOf, signOffIdOf } from '../records/ids.js';
 import { withoutBlanks } from '../records/index.js';
 import { invoiceNames, linkPayments, reversalOf } from '../sales/invoice.js';
@@ -7,6 +7,7 @@ import { BLANK_FORM, withMeterSales } from '../settlement/count.js';
 import { settlementFrom } from '../settlement/record.js';
 import { statementOf } from '../settlement/statement.js';
 import { hasAnythingToSettle } from '../settlement/status.js';
+import { totalOf } from '../settlement/totals.js';
 import { timestamp } from '../time.js';
 
 // The records that a phone would have made of a story. The `desk` is
@@ -93,7 +94,6 @@ export const movementsOf = ({ tills }, desk) =>
 
 export function signOffsOf(invoices, { master, shift, stamp }) {
   if (invoices.length === 0) return [];
-  const total = sum(invoices, (invoice) => invoice.total);
   const signOff = {
     ...stamp,
     id: signOffIdOf(shift.id, stamp.deviceCode),
@@ -101,7 +101,7 @@ export function signOffsOf(invoices, { master, shift, stamp }) {
     deviceName: stamp.deviceCode,
     state: 'signedOff',
     count: invoices.length,
-    total: fixed(total, master.baseCurrencyOf(shift.branchId).decimals),
+    total: totalOf(invoices, 'total', master.baseCurrencyOf(shift.branchId).decimals),
     createdAt: invoices[0].createdAt,
   };
   return [signOff];

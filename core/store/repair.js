@@ -1,6 +1,7 @@
 import { ENTITIES } from '../records/index.js';
+import { isForServer } from '../records/sheet.js';
 import { queueItemFor } from '../sync/queue.js';
-import { highestCounter, isForServer } from './records.js';
+import { highestCounter } from './counter.js';
 import { beginTransaction } from './transaction.js';
 import { INDEX, shiftIdIn, shiftVolume, STATE, UNPROVEN } from './volume.js';
 

@@ -1,11 +1,12 @@
 import noop from 'lodash/noop.js';
 import orderBy from 'lodash/orderBy.js';
+import { failingAs } from '../errors.js';
 import { SHEET_TABLES } from '../records/sheet.js';
 import { addDigests, loadDigests } from './digest.js';
 import { compareWithServer, repairsOf } from './repair.js';
 import { beginTransaction } from './transaction.js';
 import { INDEX, MASTER, shiftIdIn, shiftVolume, STATE, volumeOfValue } from './volume.js';
-import { failingAs, openVolumes } from './volumes.js';
+import { openVolumes } from './volumes.js';
 
 const CACHED_SHEETS = 12;
 

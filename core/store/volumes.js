@@ -1,15 +1,10 @@
 import noop from 'lodash/noop.js';
-import { StationError } from '../errors.js';
+import { failingAs } from '../errors.js';
 import { trackDamage } from './damage.js';
 import { checksumOf, joinLines } from './lines.js';
 import { openLog } from './log.js';
 import { openShelf } from './shelf.js';
 import { INDEX } from './volume.js';
-
-/** For a promise's `catch`: turns a fault of the device into a refusal that people can act on. */
-export const failingAs = (code) => (cause) => {
-  throw Object.assign(new StationError(code), { cause });
-};
 
 /** Reads volumes, holds some of them in memory, and writes to any number of them as one. */
 export async function openVolumes({ files, flushed, now }, onDamage) {

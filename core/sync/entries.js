@@ -1,6 +1,5 @@
 import { derivedId } from '../records/ids.js';
-import { SHEET_TABLES } from '../records/sheet.js';
-import { isForServer } from '../store/records.js';
+import { isForServer, SHEET_TABLES } from '../records/sheet.js';
 
 // An entry is `{ entity, record }`: the form in which a record travels.
 

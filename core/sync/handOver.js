@@ -5,13 +5,13 @@ import some from 'lodash/some.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { fail } from '../errors.js';
-import { fixed, sum } from '../money.js';
 import { nextOpenings } from '../phone/openShift.js';
 import { masterOf } from '../phone/phone.js';
 import { signOffIfEnded } from '../phone/signOff.js';
 import { ENTITIES, parseRecord, shiftIdOf } from '../records/index.js';
 import { isSold } from '../records/sheet.js';
 import { dutyToWrite, requireDuty } from '../roles.js';
+import { totalOf } from '../settlement/totals.js';
 import { decodeBatch, encodeBatch } from './batch.js';
 import { entriesOf } from './entries.js';
 import { isTaken, reviewEntries } from './handOverReview.js';
@@ -62,14 +62,13 @@ async function markUnproven(store, shift, entries) {
 }
 
 function salesIn(entries, { decimals }) {
-  const sold = entries.filter(({ entity, record }) => entity === 'invoices' && isSold(record));
-  return Object.values(groupBy(sold, 'record.employeeId')).map((own) => ({
-    employeeId: own[0].record.employeeId,
+  const sold = entries
+    .flatMap(({ entity, record }) => (entity === 'invoices' ? record : []))
+    .filter(isSold);
+  return Object.values(groupBy(sold, 'employeeId')).map((own) => ({
+    employeeId: own[0].employeeId,
     count: own.length,
-    total: fixed(
-      sum(own, ({ record }) => record.total),
-      decimals,
-    ),
+    total: totalOf(own, 'total', decimals),
   }));
 }
 

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import { reversalIdOf } from '../records/ids.js';
 import { reconcile, sameContent } from '../records/revisions.js';
-import { isForServer } from '../store/records.js';
+import { isForServer } from '../records/sheet.js';
 import { pendingAgain, queueIdOf, relayedItemFor, withStatus } from './queue.js';
 
 const PLACE = ['shiftId', 'readingId'];

@@ -1,7 +1,7 @@
 import map from 'lodash/map.js';
 import { putAndQueue, revisedRecord } from '../phone/phone.js';
 import { invoiceNumberOf } from '../records/ids.js';
-import { highestCounter } from '../store/records.js';
+import { highestCounter } from '../store/counter.js';
 
 // A phone's own system can bring back an old copy of its storage, and the counter with it.
 

@@ -85,12 +85,8 @@ function renewSignOffs(phone, { tx, master }, { second, hosts, home }, moved) {
 }
 
 function dropSecond(tx, { shift, readings, signOffs, settlements }) {
-  for (const [entity, records] of Object.entries({
-    readings,
-    signOffs,
-    settlements,
-    shifts: [shift],
-  })) {
+  const dropped = { readings, signOffs, settlements, shifts: [shift] };
+  for (const [entity, records] of Object.entries(dropped)) {
     for (const record of records) {
       tx.remove(entity, record);
       tx.dequeue(queueIdOf(entity, record.id));

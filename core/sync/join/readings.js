@@ -55,9 +55,8 @@ export async function relinkFollowers(phone, tx, { second, home }, readings) {
     putAndQueue(phone, tx, entity, revisedRecord(phone, record, changes));
   }
 
-  for (const shift of phone.store
-    .shifts()
-    .filter((one) => one.previousShiftId === second.shift.id)) {
+  const followers = phone.store.shifts().filter((one) => one.previousShiftId === second.shift.id);
+  for (const shift of followers) {
     const sheet = await phone.store.loadSheet(shift.id);
     const firsts = sheet.readings.filter(({ startedBy }) => startedBy === 'shift');
     if (!firsts.every(({ meterId, opening }) => lastOn(meterId)?.closing === opening)) continue;
