@@ -26,7 +26,9 @@ const STEPS = {
   },
   shifts: {
     fields: ['state', 'closedAt'],
-    progress: (shift) => ['open', 'closing', 'closed'].indexOf(shift.state),
+    // The server closes a settled shift itself, perhaps before its client has given the time.
+    progress: ({ state, closedAt }) =>
+      ['open', 'closing', 'closed'].indexOf(state) * 2 + (closedAt ? 1 : 0),
   },
 };
 const NO_STEP = { fields: [], progress: () => 0 };

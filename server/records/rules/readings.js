@@ -41,9 +41,10 @@ function requirePrefilled(reading, stretches, meter) {
 }
 
 function requireOwnLitres(reading, stretches, desk) {
-  // One that a closed shift left running holds no litres, unless and until its closing comes.
+  // One that a closed shift left running from this opening holds no litres until it closes.
   const wasLeftRunning = (one) =>
     isRunning(one) &&
+    one.opening === reading.opening &&
     one.shiftId !== reading.shiftId &&
     desk.sheet(one.shiftId).shift.state === 'closed';
   const other = overlapWith(reading, reject(stretches, wasLeftRunning));

@@ -30,6 +30,13 @@ async function withMeter(t) {
   };
 }
 
+test('a reading that a closed shift left running blocks no other until it closes', async (t) => {
+  const { readingAt, send, store } = await withMeter(t);
+  const left = await store('readings', await readingAt(0, 1000, null));
+  await store('readings', await readingAt(0, 1000, 1120));
+  assert.equal(await send('readings', { ...left, closing: 1050 }), OVERLAP);
+});
+
 test('stretches of one meter never overlap', async (t) => {
   const { readingAt, send, store } = await withMeter(t);
   await store('readings', await readingAt(0, 1000, 1120));

@@ -134,6 +134,14 @@ test('a late invoice goes into its own shift, not the next', async (t) => {
   assert.equal((await station.read(`/shifts/${shift.id}`)).state, 'closing');
 });
 
+test('a shift that is closed already still takes its closing time, once', async (t) => {
+  const station = await startStation(t);
+  const shift = await station.store('shifts', bareShift({ state: 'closed' }));
+  await station.store('shifts', { ...shift, closedAt: hoursIn(8) });
+  assert.equal(await station.send('shifts', { ...shift, closedAt: hoursIn(9) }), '200 stale');
+  assert.equal((await station.read(`/shifts/${shift.id}`)).closedAt, hoursIn(8));
+});
+
 test('another program opens one shift at a time, and may send closed ones', async (t) => {
   const station = await startStation(t);
   const first = await station.store('shifts', bareShift());
