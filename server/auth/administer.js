@@ -6,6 +6,7 @@ import { mayEnterBranch, ROLES } from '#core/roles.js';
 import { timestamp } from '#core/time.js';
 import { commit } from '../db/commit.js';
 import { currentMaster } from '../master/current.js';
+import { unknownId } from '../master/unknownId.js';
 import { hashPassword } from './passwords.js';
 import {
   findUserRow,
@@ -29,7 +30,7 @@ const userSchema = z.object({
 function requireInUse(master, table, id) {
   const row = master.get(table, id);
   if (row && !row.removed) return row;
-  throw new Error(`There is no "${id}" among the ${table}. Give an id from the master data.`);
+  throw unknownId(master, table, id);
 }
 
 function checkedUser(details, master) {

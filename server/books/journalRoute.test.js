@@ -57,6 +57,13 @@ test('dates and a branch narrow it, and an empty filter does not', async () => {
   assert.equal((await ask({ from: '5/1/2027' })).body.params.field, 'from');
 });
 
+test('the company is needed only where there is a choice', async () => {
+  const unnamed = { companyId: '', format: '' };
+  assert.deepEqual(valuesOf(await ask(unnamed, 'southern'), 'branchId'), ['south']);
+  assert.deepEqual(valuesOf(await ask({ ...unnamed, branchId: 'north' }), 'branchId'), ['north']);
+  assert.equal((await ask(unnamed)).body.code, 'companyRequired');
+});
+
 test('only managers and admins read it, and only their own branches', async () => {
   assert.deepEqual(valuesOf(await ask({}, 'southern'), 'branchId'), ['south']);
   assert.equal((await ask({ branchId: 'north' }, 'southern')).status, 403);

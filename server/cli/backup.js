@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { timestamp } from '#core/time.js';
 import { hasUsers } from '../auth/users.js';
 import { backUp } from '../backup/backUp.js';
@@ -9,6 +9,7 @@ import { databaseCommand, openOrCreate, requireNewPath, withDatabase } from './c
 
 async function backUpCommand(db, file) {
   requireNewPath(file);
+  if (!existsSync(dirname(file))) throw new Error(`There is no folder "${dirname(file)}".`);
   await backUp(db, file, Date.now());
   console.log(`Backed up to ${file}.`);
 }

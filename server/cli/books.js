@@ -10,6 +10,7 @@ import { linkStatus, outboxStatus } from '../books/status.js';
 import { trytonSettings } from '../books/tryton/index.js';
 import { commit } from '../db/commit.js';
 import { currentMaster } from '../master/current.js';
+import { unknownId } from '../master/unknownId.js';
 import { databaseCommand, withDatabase } from './command.js';
 import { askSecret } from './secret.js';
 
@@ -19,6 +20,13 @@ function databaseAddress(text) {
   if (DATABASE_ADDRESS.test(text)) return text;
   throw new InvalidArgumentError('Give it as https://host:port/database, without a password.');
 }
+
+const withCompany = (work) =>
+  withDatabase(async (db, companyId, ...args) => {
+    const master = await currentMaster(db);
+    if (!master.get('companies', companyId)) throw unknownId(master, 'companies', companyId);
+    await work(db, companyId, ...args);
+  });
 
 async function printStatus(db, companyId) {
   const { system, refreshedAt, lastError } = linkStatus(await linkOf(db, companyId));
@@ -93,7 +101,7 @@ export function addBooksCommands(program) {
     )
     .requiredOption('--user <login>', 'the company’s Tryton user; the password is asked for')
     .option('--journal <code>', 'the Tryton journal to post in', 'FUEL')
-    .action(withDatabase(connectTryton));
+    .action(withCompany(connectTryton));
 
   databaseCommand(books, 'status', 'show what waits for the books or was refused, and why').action(
     withDatabase(status),
@@ -101,11 +109,11 @@ export function addBooksCommands(program) {
 
   databaseCommand(books, 'refresh <company>', 'post what waits and read the master data now')
     .option('--recheck', 'compare every entry with the books, after they were restored')
-    .action(withDatabase(refresh));
+    .action(withCompany(refresh));
 
   databaseCommand(books, 'disconnect <company>', 'post what waits, then end the link')
     .option('--force', 'end it even though the accounting system does not answer')
-    .action(withDatabase(disconnect));
+    .action(withCompany(disconnect));
 
   const layout = new Option('--layout <name>', 'the columns').choices(Object.keys(CSV_LAYOUTS));
   databaseCommand(books, 'export <company>', 'write the new entries as the next numbered CSV batch')
@@ -113,5 +121,5 @@ export function addBooksCommands(program) {
     .option('--journal <name>', 'the journal to name in Odoo’s layout', 'Miscellaneous Operations')
     .option('--out <dir>', 'the folder that keeps every batch (default: "batches" in --data)')
     .option('--again <number>', 'write the entries of an earlier batch again')
-    .action(withDatabase(exportJournal));
+    .action(withCompany(exportJournal));
 }

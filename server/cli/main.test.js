@@ -73,6 +73,8 @@ test('an administrator gets from nothing to a station, and looks after it while 
       refuses('init', /already here/),
       refuses('users password ali', /none was given/, {}),
       refuses('backup monday.gz', /already exists/),
+      refuses('backup usb/monday.gz', /no folder "usb"/),
+      refuses('books export sa', /no "sa" among the companies. Their ids are: company/),
       refuses('restore monday.gz', /--replace/),
       refuses('serve --port 0 --fail', /only with --demo/),
       refuses(`serve --port ${new URL(server.url).port}`, /already in use/),

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { fail } from '#core/errors.js';
 import { reportFor, startReport } from '#core/reports/fold.js';
 import { scopeOf } from '#core/reports/scope.js';
 import { currentMaster } from '../master/current.js';
@@ -36,6 +37,7 @@ async function readingsBefore(db, { pointId, businessDate, openedAt }) {
 export async function reportOnServer(db, user, query) {
   const master = await currentMaster(db);
   const branchId = query.branchId ?? (query.shiftId && (await branchOfShift(db, query.shiftId)));
+  if (query.shiftId && !branchId && !query.companyId) fail('notFound');
   const scope = scopeOf(user, { ...query, branchId }, master);
   const report = startReport(scope, master);
   const { followsMeters } = reportFor(query);

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import times from 'lodash/times.js';
 import { fixed, plain, sum } from '#core/money.js';
@@ -162,6 +163,7 @@ test('role, branch and filters are checked', async () => {
     ['outsider', { companyId: 'kw' }, '403 branchNotAllowed'],
     ['outsider', { branchId: 'south', pointId: 'p1', shiftId: shifts[0].id }, '200 0.00'],
     ['outsider', { employeeId: 'e1' }, '200 0.00'],
+    ['manager', { shiftId: randomUUID() }, '404 notFound'],
     ['manager', {}, '400 companyRequired'],
     ['manager', { companyId: 'kw', branchId: '', from: '', limit: '' }, '200 0.000'],
     ['manager', { companyId: 'nobody' }, '422 unknownReference'],

@@ -41,6 +41,12 @@ test('an old export rewinds no meter, and neither loses nor doubles a credit sal
   assert.equal((await masterRow('meters', 'm3')).lastReading, '1120.000');
 });
 
+test('a meter’s highest figure, typed as its Max reading, gets a note', async (t) => {
+  const { importFiles } = await start(t);
+  const { notes } = await importFiles({ 'meters.csv': 'Id,Max reading\nm3,999999.99' });
+  assert.match(notes.join(), /row 2: Max reading .* probably 1000000\.$/);
+});
+
 test('a payment typed into an export counts once, whatever is sold meanwhile', async (t) => {
   const { sell, owedAfter, exportTo, pathOf } = await start(t);
   await sell();
