@@ -41,7 +41,7 @@ browserTest(
     await phone.tap('Close shift');
     await phone.see('Save or void the drafts first (1).', phone.dialog());
     await phone.tap('OK');
-    await phone.tap('Show the drafts');
+    await phone.tap('View the drafts');
     await phone.tap('Void draft');
     await phone.tap('Void draft', phone.dialog());
     await phone.tap('Done');

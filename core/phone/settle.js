@@ -1,4 +1,5 @@
 import mapKeys from 'lodash/mapKeys.js';
+import omit from 'lodash/omit.js';
 import { fail, failOnProblems } from '../errors.js';
 import { settlementIdOf } from '../records/ids.js';
 import { withoutBlanks } from '../records/index.js';
@@ -40,7 +41,7 @@ function nextRecord(phone, posted, content, form) {
     return newRecord(phone, { ...content, postedAt: timeOn(phone), postedBy: phone.user.username });
   }
   const changes = { shortageOutcome: undefined, reason: undefined, ...content };
-  return revisedRecord(phone, posted, changes, parseReason(form.reason));
+  return revisedRecord(phone, omit(posted, 'printedCount'), changes, parseReason(form.reason));
 }
 
 /**

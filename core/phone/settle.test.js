@@ -5,6 +5,7 @@ import { historyOf } from '../settlement/record.js';
 import { formWith, settle, viewOf, workShift } from '../settlement/testing/counts.js';
 import { closeAt, createTestPhone, openAt, sell } from '../testing/phone.js';
 import { users } from '../testing/station.js';
+import { countPrint, isReprint } from './printing.js';
 import { keepCount, keptCount, postSettlement } from './settle.js';
 
 let phone;
@@ -78,6 +79,17 @@ test('a revision takes a reason and a change, and keeps the old settlement', asy
   );
   assert.equal(second.shortageOutcome, undefined);
   assert.deepEqual(asOfRevision(second, 1), { ...first, edits: [] });
+});
+
+test('a slip’s second print is a copy, and its revision’s first is not', async () => {
+  const posted = await settle(phone, shift, { sar: '20' });
+  const isCopy = () => isReprint(phone.store, 'settlements', posted);
+  assert.equal(isCopy(), false);
+  await countPrint(phone.store, 'settlements', posted);
+  assert.equal(isCopy(), true);
+  await assert.rejects(settle(phone, shift, { reason: 'Recount' }), { code: 'noChange' });
+  await settle(phone, shift, { sar: '23.30', reason: 'Recount' });
+  assert.equal(isCopy(), false);
 });
 
 for (const [username, code] of [

@@ -111,7 +111,7 @@ const revisionSection = ({ revision, at, by, reason, was }, { locale, inBase }) 
   );
 
 /** A settlement's ticket, as it was posted, for the employee and the supervisor to sign. */
-export function slipOf(settlement, { sheet, master, locale }) {
+export function slipOf(settlement, { sheet, master, locale, isCopy }) {
   const { t, name, money } = locale;
   const { branchId, pointId, businessDate } = sheet.shift;
   const base = master.baseCurrencyOf(branchId);
@@ -122,7 +122,7 @@ export function slipOf(settlement, { sheet, master, locale }) {
     heading: name(master.companyOf(branchId)),
     letterhead: [name(master.get('branches', branchId))],
     title: t('slip.title'),
-    stamps: [settlement.revision > 1 && t('slip.revised')],
+    stamps: [settlement.revision > 1 && t('slip.revised'), isCopy && t('print.copy')],
     sections: [
       identitySection(settlement, context),
       ...settlement.lines.map((line) => meterSection(line, settlement, context)),

@@ -1,4 +1,5 @@
 export default {
+  shiftGone: 'This shift is no longer there. It may have been joined to another.',
   recordNotOnPhone: 'This record is not on this phone.',
   noFiscalYear:
     'No fiscal year covers %{date}. Check the phone’s date, or ask an admin to add one.',

@@ -17,7 +17,7 @@ const UNTAXED = { companies: { vatNumber: undefined, address: undefined } };
 function ticketOf({ store }, record, locale = localeFor()) {
   const context = { sheet: store.sheet(record.shiftId), master: masterOf(store), locale };
   return record.number
-    ? receiptOf(record, { ...context, isCopy: isReprint(store, record) })
+    ? receiptOf(record, { ...context, isCopy: isReprint(store, 'invoices', record) })
     : slipOf(record, context);
 }
 
@@ -51,7 +51,7 @@ paperTest('a receipt shows each payment, the coupon’s serial and the change', 
 paperTest('a reprint has the original figures and names, marked COPY', async (print) => {
   const { phone, invoice } = await sold({ qty: '10', methodId: 'credit', customerId: 'c1' });
   const first = await print(await onRoll(phone, invoice));
-  await countPrint(phone.store, invoice);
+  await countPrint(phone.store, 'invoices', invoice);
   const renamed = tablesWith({ ...LONG_NAMES, ...UNTAXED, products: { price: '2.400' } });
   await phone.store.commit((tx) => tx.set('master', renamed));
 

@@ -14,18 +14,16 @@ export function usePrinting() {
   const { paperMm, autoPrint } = useSettings();
   const { print, save, isPrinting } = usePrinter();
 
-  const onRoll = (ticket, fonts) => ticketDocument(ticket, { paperMm, locale, fonts });
-  const receipt = (sheet, invoice) => ({
-    render: ({ store }, fonts) =>
-      onRoll(
-        receiptOf(invoice, { sheet, master, locale, isCopy: isReprint(store, invoice) }),
-        fonts,
-      ),
-    onIssued: ({ store }) => countPrint(store, invoice),
+  const jobFor = (entity, ticketOf) => (sheet, record) => ({
+    render({ store }, fonts) {
+      const isCopy = isReprint(store, entity, record);
+      const ticket = ticketOf(record, { sheet, master, locale, isCopy });
+      return ticketDocument(ticket, { paperMm, locale, fonts });
+    },
+    onIssued: ({ store }) => countPrint(store, entity, record),
   });
-  const slip = (sheet, settlement) => ({
-    render: (_phone, fonts) => onRoll(slipOf(settlement, { sheet, master, locale }), fonts),
-  });
+  const receipt = jobFor('invoices', receiptOf);
+  const slip = jobFor('settlements', slipOf);
 
   return {
     printReceipt: (sheet, invoice) => print(receipt(sheet, invoice)),

@@ -1,8 +1,11 @@
+import { fail } from '@fuel-station/core/errors.js';
 import { useCallback } from 'react';
 import { useApi } from './useApi';
 import { useLoaded } from './useLoaded';
 import { usePhone } from './usePhone';
 import { useStored } from './useStored';
+
+const asGone = (error) => (error.code === 'notFound' ? fail('shiftGone') : Promise.reject(error));
 
 /** A shift with its records, kept live. One that the phone does not hold is `remote`. */
 export function useSheet(shiftId) {
@@ -15,7 +18,10 @@ export function useSheet(shiftId) {
     useCallback(async () => {
       if (!isMissing) return undefined;
       const stored = await store.loadSheet(shiftId);
-      return { sheet: stored ?? (await api.get(`/shifts/${shiftId}/sheet`)), remote: !stored };
+      return {
+        sheet: stored ?? (await api.get(`/shifts/${shiftId}/sheet`).catch(asGone)),
+        remote: !stored,
+      };
     }, [api, store, shiftId, isMissing]),
   );
 

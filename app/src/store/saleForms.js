@@ -11,6 +11,11 @@ const saleForms = createSlice({
     saleFormCleared(forms, { payload: key }) {
       delete forms[key];
     },
+    shiftJoined(forms, { payload: { from, to } }) {
+      for (const typed of Object.values(forms)) {
+        if (typed.shiftId === from) typed.shiftId = to;
+      }
+    },
   },
 });
 
@@ -18,5 +23,5 @@ const saleForms = createSlice({
 export const saleFormKey = (user, pointId, { draftId, fixInvoiceId, readingId } = {}) =>
   [user.id, pointId, draftId, fixInvoiceId, readingId].join();
 
-export const { saleFormChanged, saleFormCleared } = saleForms.actions;
+export const { saleFormChanged, saleFormCleared, shiftJoined } = saleForms.actions;
 export default saleForms.reducer;

@@ -3,7 +3,16 @@ import { reportDocument } from '@fuel-station/core/printing/reportPages.js';
 import { reportOnPhone } from '@fuel-station/core/reports/onPhone.js';
 import { reportView } from '@fuel-station/core/reports/view.js';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { useApi, useLoaded, useLocale, useMaster, usePhone, usePrinter, useSync } from '..';
+import {
+  useApi,
+  useLoaded,
+  useLocale,
+  useMaster,
+  usePhone,
+  usePrinter,
+  useSync,
+  useUserName,
+} from '..';
 
 function useResult(filters) {
   const phone = usePhone();
@@ -32,6 +41,7 @@ function useResult(filters) {
 export function useReport(filters) {
   const locale = useLocale();
   const master = useMaster();
+  const userName = useUserName();
   const { print, save, isPrinting } = usePrinter();
   const [printProgress, setPrintProgress] = useState();
   const { value, error, progress, reload } = useResult(filters);
@@ -40,8 +50,8 @@ export function useReport(filters) {
     [filters, value, master, locale],
   );
 
-  function render({ user, now }, fonts) {
-    const by = { user: user.name ?? user.username, time: locale.dateTime(now()) };
+  function render({ now }, fonts) {
+    const by = { user: userName, time: locale.dateTime(now()) };
     const printedBy = locale.t('reports.printedBy', by);
     const options = { locale, fonts, printedBy, onProgress: pacer(setPrintProgress) };
     return reportDocument(view, options).finally(() => setPrintProgress(undefined));

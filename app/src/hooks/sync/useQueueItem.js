@@ -3,7 +3,9 @@ import { mayEnterBranch } from '@fuel-station/core/roles.js';
 import { applyFix, fixesFor } from '@fuel-station/core/sync/fixes.js';
 import { isReleased } from '@fuel-station/core/sync/outbox.js';
 import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
 import { useAction, useDialog, useLocale, usePhone, useSettings, useStored } from '..';
+import { shiftJoined } from '../../store/saleForms';
 
 // These lose nothing. The others drop a copy, or make someone answer for it, so they ask first.
 const ONE_TAP_FIXES = ['resend', 'joinShift'];
@@ -36,13 +38,15 @@ function screensFor(store, item, record) {
 export function useQueueItem(item) {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const { confirm } = useDialog();
   const { syncMode } = useSettings();
   const phone = usePhone();
   const shift = useStored((store) => store.get('shifts', item.shiftId));
   const isOwn = shift && mayEnterBranch(phone.user, shift.branchId);
   const record = useStored((store) => (isOwn ? store.get(item.entity, item.entityId) : undefined));
-  const fixNames = useStored(() => fixesFor(phone, item));
+  // A fix can take the item and its record away before its card has gone.
+  const fixNames = useStored((store) => (store.queueItem(item.id) ? fixesFor(phone, item) : []));
   const isHeld = useStored(
     (store) => syncMode === 'endOfShift' && Boolean(record) && !isReleased(store, item),
   );
@@ -50,7 +54,8 @@ export function useQueueItem(item) {
   const fixing = useAction(async (_phone, name) => {
     const question = { title: t(`syncFix.${name}`), message: t(`syncFix.${name}Hint`) };
     if (ONE_TAP_FIXES.includes(name) || (await confirm(question))) {
-      await applyFix(phone, item.id, name);
+      const outcome = await applyFix(phone, item.id, name);
+      if (name === 'joinShift') dispatch(shiftJoined({ from: item.shiftId, to: outcome }));
     }
   });
 

@@ -41,8 +41,20 @@ function RefusedNotice() {
 
 function DamageNotice() {
   const { t } = useLocale();
+  const navigation = useNavigation();
+  const isAdmin = useMay('administer');
   const count = useStored((store) => store.damage().length);
-  return count > 0 && <Notice tone="bad" message={t('storage.damaged', { count })} />;
+  return (
+    count > 0 && (
+      <Notice
+        tone="bad"
+        title={t('storage.damaged', { count })}
+        message={t(isAdmin ? 'storage.restKept' : 'storage.tellAdmin')}
+        actionLabel={t('home.reviewRefused')}
+        onAction={isAdmin ? () => navigation.navigate('Backup') : undefined}
+      />
+    )
+  );
 }
 
 export function HomeNotices() {

@@ -23,7 +23,11 @@ export function FillFields({ sale, sheet, focus }) {
   return (
     <>
       <Inline equal>
-        <NumberField suffix={signOf(currency)} {...field('amount', figures?.total)} />
+        <NumberField
+          {...field('amount', figures?.total)}
+          label={t('sale.amountIn', { currency: signOf(currency) })}
+          accessibilityLabel={t('common.amount')}
+        />
         <NumberField {...field('qty', figures && plain(figures.qty))} />
       </Inline>
       <Segmented

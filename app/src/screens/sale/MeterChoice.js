@@ -5,7 +5,9 @@ import { useLocale, useMaster } from '../../hooks';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
 
 const MOST_TILES = 12;
-const MOST_IN_THREE_COLUMNS = 6;
+
+// Two rows where they fit, so that Save is reached without scrolling.
+const columnsFor = (count) => (count <= 3 ? count : Math.min(Math.ceil(count / 2), 4));
 
 export function MeterChoice({ sale, sheet, focus }) {
   const { t, price } = useLocale();
@@ -39,7 +41,7 @@ export function MeterChoice({ sale, sheet, focus }) {
   }
   return (
     <FieldFrame outlined problem={problems.meterId} hint={hint}>
-      <Grid columns={readings.length > MOST_IN_THREE_COLUMNS ? 4 : 3} gap="sm">
+      <Grid columns={columnsFor(readings.length)} gap="sm">
         {readings.map((reading) => (
           <Tile
             key={reading.meterId}

@@ -6,6 +6,7 @@ import { useLocale } from '../../hooks';
 import { useFieldOrder } from '../../hooks/sale/useFieldOrder';
 import { useSaleForm } from '../../hooks/sale/useSaleForm';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
+import { YearNotice } from '../shift/YearNotice';
 import { FillFields } from './FillFields';
 import { MeterChoice } from './MeterChoice';
 import { Payments } from './Payments';
@@ -79,6 +80,7 @@ export function SaleForm({ title, sheet, navigation, points, ...params }) {
         </ActionBar>
       }
     >
+      <YearNotice shift={sheet.shift} />
       <MeterChoice {...parts} />
       <FillFields {...parts} />
       <Payments {...parts} />

@@ -1,5 +1,6 @@
 import { Screen } from '../../components';
 import { useCount } from '../../hooks/settlement/useCount';
+import { YearNotice } from '../shift/YearNotice';
 import { CashCards } from './CashCards';
 import { HistoryCard } from './HistoryCard';
 import { MetersCard } from './MetersCard';
@@ -27,6 +28,7 @@ export function EmployeeSettlement({ header, sheet, next, onChoose, children, ..
       bar={<SettlementBar sheet={sheet} count={count} />}
     >
       {children}
+      <YearNotice shift={sheet.shift} />
       <SettlementNotices count={count} awaited={subject.awaited} />
       {count.isPosted && <PostedCard sheet={sheet} count={count} next={next} onChoose={onChoose} />}
       <MetersCard count={count} />

@@ -1,7 +1,7 @@
 import { isRunning } from '@fuel-station/core/shifts/meters.js';
 import { needsFix, queueIdOf } from '@fuel-station/core/sync/queue.js';
 import { useNavigation } from '@react-navigation/native';
-import { ClosedYearNotice, Notice } from '../../components';
+import { Notice } from '../../components';
 import { useLocale, useMaster, useStored, useSync } from '../../hooks';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
 
@@ -61,7 +61,6 @@ export function SettlementNotices({ count, awaited }) {
   );
   return (
     <>
-      <ClosedYearNotice />
       {writeError && <Notice tone="bad" message={reason(writeError)} />}
       {item && needsFix(item) && (
         <Notice

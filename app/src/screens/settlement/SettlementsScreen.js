@@ -26,7 +26,7 @@ function PointShifts({ point }) {
   const [watchedFrom] = useState(() => timestamp(now() - WATCHED_MS));
   const earlier = t('settlement.list.earlier');
   return (
-    <Stack role="group" aria-label={point.name} gap="sm">
+    <Stack role="group" aria-label={point.name}>
       <SectionTitle title={point.name} />
       {point.shifts.map((shift, index) => {
         const isInSight = index < shown || shift.state !== 'closed';

@@ -1,7 +1,7 @@
 import { sum } from '@fuel-station/core/money.js';
 import { isSold } from '@fuel-station/core/records/sheet.js';
 import { useMemo } from 'react';
-import { ActionBar, ClosedYearNotice, Screen } from '../../components';
+import { ActionBar, Screen } from '../../components';
 import { useLocale, useMay } from '../../hooks';
 import { useMayChange } from '../../hooks/shift/useMayChange';
 import { DraftsNotice } from './DraftsNotice';
@@ -12,6 +12,7 @@ import { ReadingsCard } from './ReadingsCard';
 import { ShiftEvents } from './ShiftEvents';
 import { ShiftSummary } from './ShiftSummary';
 import { isStillRunning } from './whileRunning';
+import { YearNotice } from './YearNotice';
 
 export function ShiftScreen({ title, sheet, shiftId, navigation }) {
   const { shift } = sheet;
@@ -40,7 +41,7 @@ export function ShiftScreen({ title, sheet, shiftId, navigation }) {
         />
       }
     >
-      <ClosedYearNotice />
+      <YearNotice shift={shift} />
       {maySell && <DraftsNotice sheet={sheet} />}
       <PriceNotices sheet={sheet} />
       <ShiftSummary shift={shift} />
