@@ -22,7 +22,8 @@ export function wallClock(instant, timeZone) {
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
   );
-  return `${year}-${month}-${day}T${hour}:${minute}`;
+  // Hermes counts hours from 1 to 24 on Android, and may drop the leading zero on iOS.
+  return `${year}-${month}-${day}T${String(hour % 24).padStart(2, '0')}:${minute}`;
 }
 
 export const businessDate = (instant, timeZone) => wallClock(instant, timeZone).slice(0, 10);
