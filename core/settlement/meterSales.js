@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
+import some from 'lodash/some.js';
 import { decimal, fixed, greatest, least, LITRE_PLACES, sum, ZERO } from '../money.js';
 
 /** Only litres that were pumped and not invoiced can be sold. */
@@ -56,12 +57,20 @@ function lessLateInvoices(sale, statement) {
   return { ...sale, invoiced, qty, net: left('net'), tax: left('tax'), total: left('total') };
 }
 
+/** Whether a sale's reading has since gone to another employee, whose settlement sells it too. */
+function isSoldByAnother({ readingId }, sellerId, { readings, settlements }) {
+  const { employeeId } = readings.find(({ id }) => id === readingId) ?? {};
+  return employeeId !== sellerId && some(settlements, { employeeId, meterSales: [{ readingId }] });
+}
+
 /**
  * A settlement's meter sales, less what has been invoiced against them since. A late reversal
  * gives its litres back to them. They can be used up, but never go below nothing.
  */
 export function standingMeterSales(settlement, statement) {
-  const sales = settlement.meterSales.map((sale) => lessLateInvoices(sale, statement));
+  const sales = settlement.meterSales
+    .filter((sale) => !isSoldByAnother(sale, settlement.employeeId, statement))
+    .map((sale) => lessLateInvoices(sale, statement));
   const byMeter = groupBy(sales, (sale) => sale.meterId);
   return sales.filter(({ meterId }) => sum(byMeter[meterId], (sale) => sale.qty).gt(0));
 }

@@ -82,7 +82,7 @@ function employeeStatement(employeeId, shiftRecords, { master, base }) {
 }
 
 /**
- * The shift as it stands, before any count: `{ base, readings, employees }`. Nothing that follows
+ * The shift as it stands: `{ base, readings, employees, settlements }`. Nothing that follows
  * from a count looks at an invoice again. An employee's `invoices` are those that they sold, and
  * a reading's are those whose litres it metered, whoever sold them.
  */
@@ -100,7 +100,7 @@ export function statementOf(sheet, master) {
   const employees = uniq([...employeeIdsOf(sheet), ...settledIds]).map((employeeId) =>
     employeeStatement(employeeId, { readings, invoices, movements }, { master, base }),
   );
-  return { base, readings, employees };
+  return { base, readings, employees, settlements: sheet.settlements };
 }
 
 export const employeeIn = (statement, employeeId) =>

@@ -15,7 +15,7 @@ const DESCRIPTIONS = {
     `${MOVEMENT_NAMES[kind]}${state === 'voided' ? ' voided' : ''}, ${employee}`,
   settlements: ({ revision }, employee) =>
     `Settlement${revision > 1 ? ` revision ${revision}` : ''}, ${employee}`,
-  late: (_, employee) => `Meter sales invoiced late, ${employee}`,
+  late: (_, employee) => `Meter sales adjusted, ${employee}`,
 };
 
 /**

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { voidMovement } from '#core/phone/cash.js';
 import { fixInvoice, formOf, reverseInvoice, voidInvoice } from '#core/phone/corrections.js';
+import { correctReading } from '#core/phone/readings.js';
 import { saveDraft, voidDraft } from '#core/phone/sales.js';
 import { awaitedPhones } from '#core/settlement/status.js';
-import { move, settle, viewOf } from '#core/settlement/testing/counts.js';
+import { move, settle, viewOf, workShift } from '#core/settlement/testing/counts.js';
 import { closeAt, openAt, pay, saleForm, sell } from '#core/testing/phone.js';
 import { master, masterTables } from '#core/testing/station.js';
 import { openForecourt } from './testing/forecourt.js';
@@ -117,4 +118,20 @@ test('a shift closes when the only record of its last unsettled employee is void
   await voidMovement(phone, shift.id, { movementId, reason });
   await forecourt.settle();
   assert.equal(phone.store.get('shifts', shift.id).state, 'closed');
+});
+
+test('a settled reading that goes to another employee is sold once, before any revision', async (t) => {
+  const forecourt = await openForecourt(t);
+  const phone = await forecourt.phone('supervisor');
+  const shift = await workShift(phone, '1100');
+  await settle(phone, shift, { sar: '0' });
+  const [{ id: readingId }] = phone.store.sheet(shift.id).readings;
+  await correctReading(phone, shift.id, { readingId, employeeId: 'e2', reason });
+  await settle(phone, shift, { employeeId: 'e2', sar: '233' });
+  await forecourt.settle();
+  assert.equal((await forecourt.balances()).sales, '-202.61');
+
+  await settle(phone, shift, { reason });
+  await forecourt.settle();
+  assert.deepEqual(await forecourt.balances(), { safe: '233.00', sales: '-202.61', tax: '-30.39' });
 });
