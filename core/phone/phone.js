@@ -30,8 +30,8 @@ export const newRecord = (phone, fields) =>
 export const revisedRecord = (phone, record, changes, reason) =>
   revise(record, changes, { by: phone.user.username, at: timeOn(phone), reason });
 
-/** Stores a record and queues it for the server, in the same write. */
-export function putAndQueue(phone, tx, entity, record) {
+/** Stores a record and queues it, in the same write. An admin's `postOn` covers no later change. */
+export function putAndQueue(phone, tx, entity, { postOn, ...record }) {
   const earlier = phone.store.queueItem(queueIdOf(entity, record.id));
   tx.put(entity, record);
   tx.enqueue(queueItemFor(entity, record, { authorId: phone.user.id, earlier }));

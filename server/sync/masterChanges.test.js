@@ -11,6 +11,11 @@ const yearOf = (year) => ({
   closed: false,
 });
 
+async function closeYear({ changeMaster }) {
+  await changeMaster('fiscalYears', 'sa-2027', { closed: true });
+  await changeMaster('fiscalYears', 'sa-2028', yearOf(2028));
+}
+
 const CHANGES = {
   'the employee who took over moved to another branch': ({ changeMaster }) =>
     changeMaster('employees', 'e3', { branchId: 'south' }),
@@ -51,8 +56,7 @@ test('an admin finishes a shift that was left open in a closed year, and frees i
   const phone = await forecourt.phone('supervisor');
   const shift = await openAt(phone);
   await forecourt.settle();
-  await forecourt.changeMaster('fiscalYears', 'sa-2027', { closed: true });
-  await forecourt.changeMaster('fiscalYears', 'sa-2028', yearOf(2028));
+  await closeYear(forecourt);
   await phone.engine.refreshMaster();
   const readOnly = { code: 'fiscalYearClosed' };
   await assert.rejects(closeAt(phone, shift, '1100'), readOnly);
@@ -68,4 +72,21 @@ test('an admin finishes a shift that was left open in a closed year, and frees i
   assert.equal((await forecourt.held()).sheets[0].shift.state, 'closed');
   assert.equal((await forecourt.balances()).safe, '233.00');
   await assert.rejects(settle(phone, shift, { sar: '200', reason: 'Counted again' }), readOnly);
+});
+
+test('a supervisor carries on with a shift that an admin posted, once its year is open again', async (t) => {
+  const forecourt = await openForecourt(t);
+  const phone = await forecourt.phone('admin');
+  const shift = await openAt(phone);
+  await closeYear(forecourt);
+  await forecourt.settle();
+  await phone.engine.refreshMaster();
+  await phone.fix('postInOpenYear');
+  await forecourt.settle();
+  await forecourt.changeMaster('fiscalYears', 'sa-2027', { closed: false });
+
+  const supervisor = await forecourt.phone('supervisor');
+  await closeAt(supervisor, shift, '1100');
+  await forecourt.settle();
+  assert.deepEqual([supervisor.store.queue(), (await forecourt.held()).litres], [[], '100.000']);
 });
