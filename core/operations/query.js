@@ -1,6 +1,7 @@
 import orderBy from 'lodash/orderBy.js';
 import { isBlank } from '../numbers.js';
 import { masterOf } from '../phone/phone.js';
+import { coversShift } from '../reports/scope.js';
 import { syncStateOf } from '../sync/queue.js';
 import { createSearch } from './search.js';
 
@@ -33,19 +34,14 @@ const isAny = (wanted, value) => !wanted || wanted === value;
  * each optional. The dates are business dates.
  */
 export function createQuery(store, filters) {
-  const { branchId, from, to, shiftId, pointId, employeeId, syncState } = filters;
+  const { branchId, employeeId, syncState } = filters;
+  const scope = { ...filters, branchIds: branchId && [branchId] };
   const search = isBlank(filters.search)
     ? undefined
     : createSearch(filters.search, masterOf(store));
   const entities = OPERATION_TYPES.filter(
     (entity) => isAny(filters.entity, entity) && (!search || entity === 'invoices'),
   );
-
-  const coversShift = (shift) =>
-    isAny(branchId, shift.branchId) &&
-    isAny(shiftId, shift.id) &&
-    isAny(pointId, shift.pointId) &&
-    !(shift.businessDate < from || shift.businessDate > to);
 
   const mayFindIn = (digest) =>
     (!employeeId || digest.employeeIds.includes(employeeId)) &&
@@ -61,7 +57,7 @@ export function createQuery(store, filters) {
     shiftsToRead(digestOf) {
       const queued = new Set(store.queue().map((item) => item.shiftId));
       return store.shifts().filter((shift) => {
-        if (entities.length === 0 || !coversShift(shift)) return false;
+        if (entities.length === 0 || !coversShift(scope, shift)) return false;
         if (QUEUED_STATES.includes(syncState)) return queued.has(shift.id);
         return !digestOf(shift) || mayFindIn(digestOf(shift));
       });

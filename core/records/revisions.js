@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
+import union from 'lodash/union.js';
 import { withoutBlanks } from './index.js';
 
 const NOT_CONTENT = [
@@ -40,6 +41,11 @@ export function sameContent(a, b, ignored = []) {
   const skipped = [...NOT_CONTENT, ...ignored];
   return isEqual(without(a, skipped), without(b, skipped));
 }
+
+export const differingFields = (a, b) =>
+  union(Object.keys(a), Object.keys(b)).filter(
+    (field) => !sameContent(pick(a, field), pick(b, field)),
+  );
 
 /** The next revision of a record. It keeps what it replaces, with who, when and why. */
 export function revise(record, changes, { by, at, reason }) {

@@ -25,7 +25,7 @@ export function scopeOf(user, filters, master) {
 }
 
 export const coversShift = ({ branchIds, pointId, shiftId, from, to }, shift) =>
-  branchIds.includes(shift.branchId) &&
+  (!branchIds || branchIds.includes(shift.branchId)) &&
   (!pointId || shift.pointId === pointId) &&
   (!shiftId || shift.id === shiftId) &&
   (!from || shift.businessDate >= from) &&

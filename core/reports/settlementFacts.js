@@ -8,7 +8,7 @@ import { bySaleType, totalOf, totalsOf } from '../settlement/totals.js';
 
 // These give settlements as they were posted and signed, whatever has been invoiced since.
 
-export const settlementsIn = (sheet) =>
+const settlementsIn = (sheet) =>
   sheet.settlements.filter((one) => one === settlementOf(sheet, one.employeeId));
 
 function litresOf({ invoicedQty, gapQty, gapOutcome }) {

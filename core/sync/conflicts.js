@@ -1,10 +1,9 @@
 import find from 'lodash/find.js';
-import pick from 'lodash/pick.js';
 import unionBy from 'lodash/unionBy.js';
 import { putAndQueue, revisedRecord } from '../phone/phone.js';
 import { carryIntoLater } from '../phone/readings.js';
 import { recountSignOff } from '../phone/signOff.js';
-import { reconcile, sameContent } from '../records/revisions.js';
+import { differingFields, reconcile } from '../records/revisions.js';
 import { isRunning, stretchesOf } from '../shifts/meters.js';
 import { isPast } from './dial.js';
 import { replaceCopy } from './merge.js';
@@ -54,9 +53,7 @@ const choosing = (choose) => async (phone, work, item) => {
 
 /** This phone's content becomes the next revision of the server's copy, which keeps its history. */
 export const keepMine = choosing((phone, tx, { entity, theirs }, mine) => {
-  const changes = Object.keys({ ...theirs, ...mine })
-    .filter((field) => !sameContent(pick(mine, field), pick(theirs, field)))
-    .map((field) => [field, mine[field]]);
+  const changes = differingFields(theirs, mine).map((field) => [field, mine[field]]);
   const revised = revisedRecord(phone, theirs, Object.fromEntries(changes), KEPT_MINE);
   const kept = putAndQueue(phone, tx, entity, reconcile(entity, theirs, revised).record);
   return { kept, lost: theirs };
