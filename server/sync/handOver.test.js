@@ -63,3 +63,19 @@ test('what only a supervisor may write is not uploaded from a file, until one vo
   assert.deepEqual([await movements(), supervisor.store.queue()], [['drop'], []]);
   assert.equal(supervisor.store.sheet(shift.id).movements.length, 1);
 });
+
+test('a settlement that awaits a record which was removed is freed by a revision', async (t) => {
+  const { forecourt, supervisor, cashier, shift } = await byFiles(t);
+  await move({ ...cashier, user: users.supervisor }, shift, 'expense', '50');
+  await supervisor.takeFrom(cashier, shift);
+  await settle(supervisor, shift, { sar: '19.90' });
+  await supervisor.fix('discard');
+  await supervisor.goOnline();
+  const [{ entity, lastError }] = supervisor.store.queue();
+  assert.deepEqual([entity, lastError.code], ['settlements', 'awaitingRecord']);
+
+  await settle(supervisor, shift, { reason: 'No such expense' });
+  await forecourt.settle();
+  assert.deepEqual(supervisor.store.queue(), []);
+  assert.equal((await forecourt.balances()).employeeDues, '50.00');
+});

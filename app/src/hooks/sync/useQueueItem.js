@@ -16,7 +16,9 @@ function screensFor(store, item, record) {
   if (lastError?.code === 'earlierShiftOpen') {
     return { earlierShift: ['Shift', { shiftId: lastError.params.shiftId }] };
   }
-  if (status !== 'refused' || lastError.code === 'fiscalYearClosed') return {};
+  // A record that a settlement awaits may be gone for good, and then only a revision frees it.
+  const mayBeStuck = entity === 'settlements' && lastError?.code === 'awaitingRecord';
+  if (!mayBeStuck && (status !== 'refused' || lastError.code === 'fiscalYearClosed')) return {};
   const sheet = store.sheet(shiftId);
   if (entity === 'invoices') {
     const fixInvoice = ['NewSale', { shiftId, fixInvoiceId: entityId }];
