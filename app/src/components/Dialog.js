@@ -10,11 +10,21 @@ import { IconDisc } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
 
+function buttonsOf(actions, close) {
+  if (actions.length === 0) return [close];
+  if (actions.length === 1) return [{ ...close, kind: 'secondary' }, ...actions];
+  // After several choices, the way out must not look like one more.
+  return [...actions, { ...close, kind: 'quiet' }];
+}
+
 function DialogWindow({ title, message, icon, tone, actions = [], ...props }) {
   const { closeLabel, onClose, outlet, children } = props;
   const { t } = useLocale();
   const { top, bottom } = useSafeAreaInsets();
-  const isQuestion = actions.length > 0;
+  const close = {
+    label: closeLabel ?? t(actions.length > 0 ? 'common.cancel' : 'common.close'),
+    onPress: onClose,
+  };
   return (
     <Modal
       transparent
@@ -38,12 +48,7 @@ function DialogWindow({ title, message, icon, tone, actions = [], ...props }) {
               )}
               <ScrollContext value={undefined}>{children}</ScrollContext>
               <Stack gap="sm" style={styles.buttons}>
-                <Button
-                  kind={isQuestion ? 'secondary' : 'primary'}
-                  label={closeLabel ?? t(isQuestion ? 'common.cancel' : 'common.close')}
-                  onPress={onClose}
-                />
-                {actions.map((action) => (
+                {buttonsOf(actions, close).map((action) => (
                   <Button key={action.label} {...action} />
                 ))}
               </Stack>
