@@ -1,3 +1,4 @@
+import lowerCase from 'lodash/lowerCase.js';
 import { commit } from '../db/commit.js';
 import { currentMaster } from '../master/current.js';
 import { PARTY_JOBS } from './entries.js';
@@ -24,16 +25,26 @@ function chartProblems(chart, { master, company }) {
       job,
       chart.accounts.filter((account) => account.code === code),
     );
-    return problem ? [{ code: problem, params: { code: `${code} (${job})` } }] : [];
+    return problem ? [{ code: problem, params: { code: `${code} (${lowerCase(job)})` } }] : [];
   });
+}
+
+// A list price entered with its tax, or a product given no tax, would reach every pump unnoticed.
+function priceProblems(theirs, { master }) {
+  const ours = master.get('products', theirs.id);
+  const priced = ({ price, taxRate }) => `${price} with a tax rate of ${taxRate}`;
+  if (!ours || ours.removed || priced(ours) === priced(theirs)) return [];
+  const detail = `it would sell at ${priced(theirs)}, but the station has ${priced(ours)}. A list price is without tax.`;
+  return [{ code: 'booksRowUnusable', params: { table: 'products', key: ours.id, detail } }];
 }
 
 // A row that the books lack would be taken out of use by the first refresh.
 const masterProblems = (given, context) =>
   LINKED_TABLES.flatMap((table) => {
-    const { absent, problems } = compareTable(table, given[table], context);
+    const { rows, absent, problems } = compareTable(table, given[table], context);
     return [
       ...problems,
+      ...(table === 'products' ? rows.flatMap((row) => priceProblems(row, context)) : []),
       ...absent.filter(({ row }) => !row.closed).map((item) => lackOf(table, item)),
     ];
   });

@@ -29,6 +29,7 @@ test('connecting names all that the books lack, and links nothing', async (t) =>
     }));
   books.master.currencies[0].decimals = 3;
   books.master.products.pop();
+  books.master.products[0].netPrice = '2.33';
   books.master.employees[0].branchId = 'salmiya';
 
   const problems = await connect({ ...server, ...books }, { companyId: 'sa', ...books });
@@ -36,11 +37,12 @@ test('connecting names all that the books lack, and links nothing', async (t) =>
     problems.map(({ code, params }) => reasonFor(code, params)),
     [
       'Account 1010 (safe) must not require a party.',
-      'Account 1020 (employeeCash) must require a party.',
+      'Account 1020 (employee cash) must require a party.',
       'Account 1100 (customers) must be of a receivable type.',
-      'Account 1200 (employeeDues) must require a party.',
+      'Account 1200 (employee dues) must require a party.',
       'The books have no open account 4000 (sales).',
       '"SAR" among the books’ currencies cannot be used: decimals: the station counts 2',
+      '"91" among the books’ products cannot be used: it would sell at 2.680 with a tax rate of 0.15, but the station has 2.330 with a tax rate of 0.15. A list price is without tax.',
       'The books have no "diesel" among their products.',
       '"e1" among the books’ employees cannot be used: branchId: sa has no branch "salmiya"',
     ],

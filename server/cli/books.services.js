@@ -22,7 +22,7 @@ test('an administrator is told what Tryton lacks, connects, and disconnects', as
   await expect(
     station.connect({ ...settings, url: `${settings.url}_2` }),
     true,
-    /does not answer \(HTTP 404\)/,
+    /HTTP 404: check the database’s name/,
   );
   await changeGroups('remove');
   await expect(station.connect(settings), true, /right to delete draft moves/);

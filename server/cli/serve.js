@@ -12,6 +12,8 @@ import { closeGently } from '../http/shutdown.js';
 import { WEB_BUILD_DIR } from '../http/webApp.js';
 import { databaseCommand, openStation } from './command.js';
 
+const LOOPBACK = '127.0.0.1';
+
 const wholeNumberUpTo = (max) => (text) => {
   if (/^\d+$/.test(text) && Number(text) <= max) return Number(text);
   throw new InvalidArgumentError(`Give a whole number up to ${max}.`);
@@ -53,6 +55,8 @@ function announce(url, { host, demo }, webDir) {
       if (family !== 'IPv4' || internal) continue;
       console.log(`From a phone: ${protocol}//${address}${port && `:${port}`}`);
     }
+  } else if (host === LOOPBACK) {
+    console.log('Only this machine can reach it. For phones, add --host 0.0.0.0');
   }
   if (!webDir) console.log('There is no web build of the app here, so only the API is served.');
   if (demo) {
@@ -94,7 +98,7 @@ export function addServeCommand(program) {
   const logLevel = new Option('--log-level <level>', 'how much to log (default: info; demo: warn)');
   databaseCommand(program, 'serve', 'run the server, with the app at its address')
     .addOption(port.env('PORT').argParser(wholeNumberUpTo(65535)).default(8080))
-    .option('--host <address>', 'where to listen; 0.0.0.0 opens it to the network', '127.0.0.1')
+    .option('--host <address>', 'where to listen; 0.0.0.0 opens it to the network', LOOPBACK)
     .option('--tls-cert <file>', 'serve https with this certificate chain (PEM)')
     .option('--tls-key <file>', 'the private key of the certificate (PEM)')
     .option('--trust-proxy <addresses>', 'believe X-Forwarded-For from these addresses or ranges')

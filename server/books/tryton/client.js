@@ -20,6 +20,7 @@ function asText(_key, value) {
 
 function resultOf({ status, body }) {
   if (status === 401) fail('booksSignInRefused');
+  if (status === 404) fail('booksUnreachable', { detail: 'HTTP 404: check the database’s name' });
   if (status !== 200) fail('booksUnreachable', { detail: `HTTP ${status}` });
   if (!body.error) return body.result;
   // An error meant for users is [kind, [message]]; any other is [message, traceback].
