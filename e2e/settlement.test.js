@@ -142,7 +142,9 @@ shiftTest(
     await phone.see(t('common.syncStates.synced'));
     await seeResult(phone, 'shortage', '46.60');
 
+    await phone.home();
     await cashier.online();
+    await phone.see(t('home.revisionDue', { point: 'Island 1' }));
     await openFromList(phone, 'needsRevision');
     await phone.see(t('settlement.changes.lateInvoice', { subject: `${code}-0002 · 46.60 SAR` }));
     await phone.tap(t('settlement.revise'));

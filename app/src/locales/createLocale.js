@@ -8,8 +8,8 @@ import { FALLBACK_LANGUAGE } from './translations.js';
 const NUMBER = /^[-+]?\d+(\.\d+)?$/;
 const DAY = /^\d{4}-\d\d-\d\d$/;
 const RIGHT_TO_LEFT = /[\u0590-\u08FF]/;
-// Thousands are parted by a space, since their own sign can hardly be told from the decimal one.
-const ARABIC_SIGNS = { ...[...'٠١٢٣٤٥٦٧٨٩'], '.': '٫', ',': '\u00A0' };
+// Thousands go unmarked, since their sign can hardly be told from the decimal one.
+const ARABIC_SIGNS = { ...[...'٠١٢٣٤٥٦٧٨٩'], '.': '٫', ',': '' };
 
 const grouped = (text) => text.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 

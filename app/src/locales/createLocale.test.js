@@ -23,7 +23,7 @@ test('in Arabic, signs and invoice numbers keep their order', () => {
 });
 
 test('Arabic digits reach figures, dates and the numbers in a sentence', () => {
-  expect(arabicDigits.money('1234.5')).toBe('١\u00A0٢٣٤٫٥٠');
+  expect(arabicDigits.money('1234.5')).toBe('١٢٣٤٫٥٠');
   expect(arabicDigits.date('2026-03-09')).toBe('٢٠٢٦/٠٣/٠٩');
   const problem = { code: 'balanceLeft', params: { balance: '3.30' } };
   expect(arabicDigits.reason(problem)).toContain('٣٫٣٠');

@@ -48,9 +48,10 @@ export function useQueueItem(item) {
   const isOwn = shift && mayEnterBranch(phone.user, shift.branchId);
   const record = useStored((store) => (isOwn ? store.get(item.entity, item.entityId) : undefined));
   // A fix can take the item and its record away before its card has gone.
-  const fixNames = useStored((store) => (store.queueItem(item.id) ? fixesFor(phone, item) : []));
+  const isQueued = (store) => Boolean(record && store.queueItem(item.id));
+  const fixNames = useStored((store) => (isQueued(store) ? fixesFor(phone, item) : []));
   const isHeld = useStored(
-    (store) => syncMode === 'endOfShift' && Boolean(record) && !isReleased(store, item),
+    (store) => syncMode === 'endOfShift' && isQueued(store) && !isReleased(store, item),
   );
 
   const fixing = useAction(async (_phone, name) => {

@@ -1,4 +1,4 @@
-import { Notice } from '../../components';
+import { Card, Notice, Text } from '../../components';
 import { useAction, useLocale, usePhone, useStored } from '../../hooks';
 import { useShiftNames } from '../../hooks/shift/useShiftNames';
 
@@ -20,12 +20,18 @@ export function DamageNotice() {
   }
 
   return (
-    <Notice
-      tone="bad"
-      title={[t('storage.setAside'), ...new Set(damage.map(describe))].join('\n• ')}
-      message={t('storage.advice')}
-      actionLabel={t('storage.dismiss')}
-      onAction={dismiss.run}
-    />
+    <>
+      {' '}
+      <Notice
+        tone="bad"
+        title={t('storage.damaged', { count: damage.length })}
+        message={t('storage.advice')}
+        actionLabel={t('storage.dismiss')}
+        onAction={dismiss.run}
+      />
+      <Card title={t('storage.setAside')}>
+        <Text variant="secondary">{[...new Set(damage.map(describe))].join('\n')}</Text>
+      </Card>
+    </>
   );
 }

@@ -15,6 +15,8 @@ import { Trend } from './Trend';
 
 // These have few rows, and every figure in them matters.
 const READ_IN_FULL = ['financial', 'inventory'];
+// A longer figure would break across lines in half a phone's width.
+const LONGEST_IN_HALF = 11;
 
 export function Progress({ label, done, total }) {
   return (
@@ -51,6 +53,7 @@ export function Preview({ type, view, error, progress, reload }) {
     );
   }
 
+  const isLong = view.figures.some(({ value }) => value.length > LONGEST_IN_HALF);
   const notes = view.notes.map((note) => <Note key={note.text} {...note} />);
   if (view.tables.length === 0) {
     return (
@@ -66,7 +69,7 @@ export function Preview({ type, view, error, progress, reload }) {
   }
   return (
     <>
-      <Grid>
+      <Grid {...(isLong && { columns: 1, wideColumns: 2 })}>
         {view.figures.map((figure) => (
           <Figure key={figure.label} {...figure} />
         ))}

@@ -44,7 +44,7 @@ export function DraftsScreen({ title, sheet, shiftId, navigation }) {
               <Button
                 small
                 label={t('common.continue')}
-                onPress={() => navigation.push('NewSale', { shiftId, draftId: draft.id })}
+                onPress={() => navigation.navigate('NewSale', { shiftId, draftId: draft.id })}
               />
             </Inline>
           )}

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { Button, Field, Notice, ProgressBar, Screen, Stack, Text } from '../../components';
-import { useLocale } from '../../hooks';
+import { useLocale, useStored } from '../../hooks';
 import { useSetup } from '../../hooks/setup/useSetup';
 import { AddressField } from './AddressField';
 import { CredentialFields } from './CredentialFields';
@@ -30,6 +30,7 @@ function Connect({ form }) {
 export function SetupScreen() {
   const { t } = useLocale();
   const form = useSetup();
+  const isDamaged = useStored((store) => !store.value('device') && store.damage().length > 0);
   const deviceName = useRef();
   const username = useRef();
   return (
@@ -40,6 +41,7 @@ export function SetupScreen() {
       narrow
     >
       <Welcome title={t('setup.welcome')} hint={t('setup.hint')} />
+      {isDamaged && <Notice tone="bad" message={t('storage.linkLost')} />}
       <AddressField
         readOnly={form.isRepeat}
         enterKeyHint="next"

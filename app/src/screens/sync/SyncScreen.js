@@ -75,7 +75,7 @@ export function SyncScreen({ navigation }) {
       panel={tools}
       bar={
         <ActionBar
-          label={t('settings.syncMode.title')}
+          label={t(progress ? 'sync.running' : 'settings.syncMode.title')}
           note={progress ? t('sync.progress', progress) : t(`settings.syncMode.${syncMode}`)}
           actionLabel={t('sync.now')}
           busy={sending.busy}
