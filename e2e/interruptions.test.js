@@ -18,7 +18,7 @@ async function startClosing(phone) {
 }
 
 freshServerTest(
-  'a sale that is being typed as its shift closes stays in that shift',
+  'unfinished sales stay in their shift when another phone closes it',
   async ({ server, newPhone }) => {
     const cashier = await newPhone({ as: 'cashier' });
     await openShift(cashier);
@@ -27,6 +27,9 @@ freshServerTest(
     await cashier.tap('Last receipt');
     await cashier.see('23.30 SAR');
     await cashier.tap('Next sale');
+    await typeSale(cashier, { meter: '1B', qty: '5' });
+    await cashier.tap('Keep as draft');
+    await cashier.see('Drafts (1)');
     await typeSale(cashier, { qty: '20' });
     await seeOnServer(server, ['23.30']);
 
@@ -43,6 +46,10 @@ freshServerTest(
     assert.equal(late.shiftId, first.shiftId);
     await cashier.back();
     assert.equal(await cashier.field('Litres').inputValue(), '');
+
+    await cashier.home();
+    await cashier.tap('View the drafts');
+    await cashier.see('Meter 1B');
   },
 );
 

@@ -26,16 +26,15 @@ function useOpenings(pointId) {
 export function useOpenShiftForm(askedPointId) {
   const navigation = useNavigation();
   const master = useMaster();
-  const { user } = usePhone();
+  const { user, store } = usePhone();
   const { branchId } = useWorkplace();
   const { defaultPointId } = useSettings();
   const employees = master.list('employees', { branchId });
-  const points = useStored((store) =>
+  // Fixed at the start, so that the form does not move on if another phone opens the point.
+  const [points] = useState(() =>
     master.list('points', { branchId }).filter(({ id }) => !openShiftAt(store, id)),
   );
-  const wanted = points.find(({ id }) => id === (askedPointId ?? defaultPointId));
-  // Fixed at the start, so that the form does not move on if another phone opens the point.
-  const [point] = useState(wanted ?? points[0]);
+  const point = points.find(({ id }) => id === (askedPointId ?? defaultPointId)) ?? points[0];
   const self = employees.filter(({ id }) => user.role === 'cashier' && id === user.employeeId);
 
   function open(phone, { pointId, employeeIds, meters }) {
@@ -47,5 +46,7 @@ export function useOpenShiftForm(askedPointId) {
     initial: { pointId: point?.id, employeeIds: self.map(({ id }) => id), meters: {} },
     onDone: () => navigation.popToTop(),
   });
-  return { form, points, employees, openings: useOpenings(form.values.pointId) };
+  const opened = useStored(() => openShiftAt(store, form.values.pointId));
+  const openedElsewhere = opened?.deviceCode === store.value('device').code ? undefined : opened;
+  return { form, points, employees, openedElsewhere, openings: useOpenings(form.values.pointId) };
 }

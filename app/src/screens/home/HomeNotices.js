@@ -3,7 +3,7 @@ import { ClosedYearNotice, Notice } from '../../components';
 import { MASTER_STALE_AFTER_MS } from '../../config/limits';
 import { useAction, useLocale, useMay, useStored, useSync } from '../../hooks';
 import { useNow } from '../../hooks/useNow';
-import { RevisionNotices } from './RevisionNotices';
+import { EndedShiftNotices } from './EndedShiftNotices';
 
 function StaleMasterNotice() {
   const { t, dateTime } = useLocale();
@@ -59,12 +59,11 @@ function DamageNotice() {
 }
 
 export function HomeNotices() {
-  const settles = useMay('supervise');
   return (
     <>
       <DamageNotice />
       <RefusedNotice />
-      {settles && <RevisionNotices />}
+      <EndedShiftNotices />
       <ClosedYearNotice />
       <StaleMasterNotice />
     </>

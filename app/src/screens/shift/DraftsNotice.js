@@ -1,4 +1,4 @@
-import { isDraft } from '@fuel-station/core/records/sheet.js';
+import { isDraft, isOpen } from '@fuel-station/core/records/sheet.js';
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components';
 import { useLocale } from '../../hooks';
@@ -10,7 +10,11 @@ export function DraftsNotice({ sheet }) {
   return (
     count > 0 && (
       <Notice
-        message={reason({ code: 'draftsOpen', params: { count } })}
+        message={
+          isOpen(sheet.shift)
+            ? reason({ code: 'draftsOpen', params: { count } })
+            : t('shift.draftsLeft', { count })
+        }
         actionLabel={t('shift.showDrafts')}
         onAction={() => navigation.navigate('Drafts', { shiftId: sheet.shift.id })}
       />

@@ -5,6 +5,7 @@ import {
   ClosedYearNotice,
   EmptyState,
   FieldFrame,
+  Notice,
   Screen,
   Text,
 } from '../../components';
@@ -13,11 +14,13 @@ import { useOpenShiftForm } from '../../hooks/shift/useOpenShiftForm';
 import { useNextKey } from '../../hooks/useNextKey';
 import { OpeningCard } from './OpeningCard';
 
-export function OpenShiftScreen({ route }) {
+export function OpenShiftScreen({ route, navigation }) {
   const { t, number, options } = useLocale();
   const { readOnly } = useWorkplace();
   const isSupervisor = useMay('supervise');
-  const { form, points, employees, openings } = useOpenShiftForm(route.params?.pointId);
+  const { form, points, employees, openings, openedElsewhere } = useOpenShiftForm(
+    route.params?.pointId,
+  );
   const inputAt = useNextKey(openings.length);
 
   if (points.length === 0) {
@@ -39,12 +42,19 @@ export function OpenShiftScreen({ route }) {
           label={t('shift.meters')}
           value={number(openings.length)}
           actionLabel={t('shift.open')}
-          disabled={readOnly}
+          disabled={readOnly || Boolean(openedElsewhere)}
           {...form.button}
         />
       }
     >
       <ClosedYearNotice />
+      {openedElsewhere && (
+        <Notice
+          message={t('shift.openedElsewhere')}
+          actionLabel={t('sync.links.openShift')}
+          onAction={() => navigation.replace('Shift', { shiftId: openedElsewhere.id })}
+        />
+      )}
       <Card title={t('common.point')}>
         <Chips
           wrap
