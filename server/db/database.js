@@ -1,10 +1,11 @@
 import { chmodSync, existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import { migrate } from './migrate.js';
+import { sqliteDialectOf } from './sqlite.js';
 
 const WAIT_FOR_WRITER_MS = 30_000;
 const CONNECT_TIMEOUT_MS = 30_000;
@@ -26,10 +27,7 @@ export function openDatabase({ dataDir, databaseUrl }) {
 }
 
 export function openSqlite(connection) {
-  connection.pragma('journal_mode = WAL');
-  // WAL's default does not flush each commit, and a phone forgets what the server acknowledged.
-  connection.pragma('synchronous = FULL');
-  return connect(new SqliteDialect({ database: connection }), async (db) => {
+  return connect(sqliteDialectOf(connection), async (db) => {
     await sql`begin immediate`.execute(db);
     await migrate(db);
     await sql`commit`.execute(db);

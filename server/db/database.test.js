@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
+import { statSync } from 'node:fs';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import range from 'lodash/range.js';
 import { newDatabasePlace } from '../testing/database.js';
 import { startMemoryServer } from '../testing/server.js';
 import { commit, currentCursor, isKnownCursor } from './commit.js';
-import { openDatabase } from './database.js';
+import { databaseFileIn, openDatabase } from './database.js';
 
 async function emptyDatabase(t, overrides) {
   const place = await newDatabasePlace();
@@ -35,6 +37,14 @@ test('a commit that fails leaves nothing, not even its cursor', async (t) => {
   assert.deepEqual(await db.selectFrom('devices').selectAll().execute(), []);
 });
 
+test('an insert that fails part of the way leaves none of its rows', async (t) => {
+  const { db } = await emptyDatabase(t);
+  const devices = ['D01', 'D02', 'D01'].map((code) => ({ code, registeredAt: 'now' }));
+  const failing = commit(db, (trx) => trx.insertInto('devices').values(devices).execute());
+  await assert.rejects(failing, /unique/i);
+  assert.deepEqual(await db.selectFrom('devices').selectAll().execute(), []);
+});
+
 test('a database that went back in time knows no later cursor, even once it has caught up', async (t) => {
   const server = await startMemoryServer();
   const shared = await currentCursor(server.db);
@@ -53,6 +63,15 @@ test('a database from a newer version is refused', async (t) => {
   const { db, place } = await emptyDatabase(t);
   await db.insertInto('migrations').values({ name: '999-from-the-future' }).execute();
   await assert.rejects(openDatabase(place), /newer version/);
+});
+
+test('SQLite copies a long log into the database in a lull', { timeout: 30_000 }, async (t) => {
+  const { db, place } = await emptyDatabase(t, { databaseUrl: undefined });
+  const refusal = { id: 'long', branchId: '', position: 1, body: 'x'.repeat(5_000_000) };
+  const isCopied = () => statSync(databaseFileIn(place.dataDir)).size > refusal.body.length;
+  await commit(db, (trx) => trx.insertInto('refusals').values(refusal).execute());
+  assert.equal(isCopied(), false);
+  while (!isCopied()) await setTimeout(20, undefined, { signal: t.signal });
 });
 
 test('SQLite flushes every commit', async (t) => {

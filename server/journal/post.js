@@ -14,23 +14,33 @@ const entriesOf = (trx, { shift, record }) =>
     .where((eb) => eb.and({ shiftId: shift.id, source: record.id }))
     .execute();
 
-function entryFor({ entity, record, shift, description, lines: due }, earlier, master) {
+/** What is due less what its record has posted, under a reference of its own. */
+async function remainderOf(trx, due) {
+  const earlier = await entriesOf(trx, due);
+  if (earlier.length === 0) return due;
   const posted = earlier
     .flatMap(({ lines }) => JSON.parse(lines))
     .map(({ account, ...line }) => line);
-  const lines = posted.length > 0 ? linesToPost(due, posted) : due;
+  const reference = `${due.record.id}/${earlier.length + 1}`;
+  return { ...due, reference, lines: linesToPost(due.lines, posted) };
+}
+
+function journalRow(entry, { position, seq, master }) {
+  const { entity, record, shift, reference, description, lines } = entry;
   const { id: companyId, accounts } = master.companyOf(shift.branchId);
   return {
+    position,
+    seq,
     companyId,
     branchId: shift.branchId,
     shiftId: shift.id,
     entity,
     source: record.id,
     // Made of the record's id, so that a restored server gives it the same one again.
-    reference: earlier.length > 0 ? `${record.id}/${earlier.length + 1}` : record.id,
+    reference: reference ?? record.id,
     date: postingDate(master, shift, record),
     description,
-    lines: lines.map((line) => ({ account: accounts[line.job], ...line })),
+    lines: JSON.stringify(lines.map((line) => ({ account: accounts[line.job], ...line }))),
   };
 }
 
@@ -53,18 +63,13 @@ export async function postChanges(trx, seq, { desk, master }) {
   const entries = [];
   for (const due of await duesOf(trx, { desk, master })) {
     // An invoice is stored only once, so it has posted nothing yet.
-    const earlier = due.entity === 'invoices' ? [] : await entriesOf(trx, due);
-    const entry = entryFor(due, earlier, master);
+    const entry = due.entity === 'invoices' ? due : await remainderOf(trx, due);
     if (entry.lines.length > 0) entries.push(entry);
   }
 
   const last = await lastPosition(trx, 'journalEntries');
-  const rows = entries.map((entry, index) => ({
-    position: last + 1 + index,
-    seq,
-    ...entry,
-    lines: JSON.stringify(entry.lines),
-  }));
-  await insertAll(trx, 'journalEntries', rows);
+  await insertAll(trx, 'journalEntries', entries, {
+    rowOf: (entry, index) => journalRow(entry, { position: last + 1 + index, seq, master }),
+  });
   await putMasterRows(trx, seq, 'customers', customersAfter(entries, master));
 }

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import isEqual from 'lodash/isEqual.js';
+import isEqual from 'fast-deep-equal';
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 import { checkField, fail } from '#core/errors.js';
@@ -10,7 +10,7 @@ import { requireOpenYear } from '#core/shifts/calendar.js';
 import { mayPostOn } from '../journal/dates.js';
 import { flagged } from './rules/flags.js';
 import { RULES } from './rules/index.js';
-import { closeIfSettled } from './rules/shifts.js';
+import { closeIfSettled, mayFinishShift } from './rules/shifts.js';
 
 const isRepeat = ({ outcome }) => outcome === 'same' || outcome === 'stale';
 
@@ -64,7 +64,8 @@ function withHistory(record, { entity, stored, stamp }) {
 function withServerFields(record, { stored, user }) {
   const claimed = may(user, 'supervise') ? record.authorId : undefined;
   const authorId = stored?.authorId ?? claimed ?? user.id;
-  return flagged({ ...record, authorId }, stored?.flags ?? []);
+  const signed = record.authorId === authorId ? record : { ...record, authorId };
+  return flagged(signed, stored?.flags ?? []);
 }
 
 function meet(context) {
@@ -104,6 +105,6 @@ export function accept(entity, sent, intake) {
   if (isEqual(record, sent)) desk.put(entity, sent);
   else desk.put(entity, record, digestOf(sent));
   for (const other of others) desk.put(entity, other);
-  if (entity === 'settlements' || sent.state === 'closing') closeIfSettled(shift.id, desk);
+  if (mayFinishShift(entity, sent)) closeIfSettled(shift.id, desk);
   return 'stored';
 }

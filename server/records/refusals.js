@@ -71,8 +71,11 @@ export async function noteRefusals(trx, sends, intake) {
 
   const last = await lastPosition(trx, 'refusals');
   if (last > 0) await whereAmong(trx.deleteFrom('refusals'), 'id', storedIds);
-  const rows = [...refused.values()].map((row, index) => ({ ...row, position: last + 1 + index }));
-  await insertAll(trx, 'refusals', rows, replacing(['id', 'branchId'], ['position', 'body']));
+  const rows = [...refused.values()];
+  await insertAll(trx, 'refusals', rows, {
+    rowOf: (row, index) => ({ position: last + 1 + index, ...row }),
+    finish: replacing(['id', 'branchId'], ['position', 'body']),
+  });
   for (const branchId of new Set(rows.map((row) => row.branchId))) await dropOldest(trx, branchId);
 }
 

@@ -1,8 +1,9 @@
-import { expressionBuilder, sql } from 'kysely';
+import { CompiledQuery, expressionBuilder, sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
+import partition from 'lodash/partition.js';
 
+const ROWS_PER_INSERT = 50;
 // Well within what both databases take as the parameters of one statement.
-const ROWS_PER_INSERT = 500;
 const VALUES_PER_QUERY = 5000;
 
 /** An invoice's number as it is indexed, so that letter case tells no two apart. */
@@ -17,7 +18,7 @@ function landmarkOf(entity, { state, startedBy, openingReason }) {
 }
 
 /** A record is stored whole, as JSON. The other columns are there to find it by. */
-export const rowOf = ({ entity, record, digests, number }, shift, position) => ({
+const recordRow = ({ entity, record, digests, number }, shift, position) => ({
   id: record.id,
   entity,
   position,
@@ -37,10 +38,19 @@ export const rowOf = ({ entity, record, digests, number }, shift, position) => (
 
 const CHANGEABLE = ['position', 'at', 'employeeId', 'followsId', 'landmark', 'digests', 'body'];
 
-/** Inserts rows in bulk. `finish` adds any further clauses to each statement. */
-export async function insertAll(trx, table, rows, finish = (insert) => insert) {
-  for (const part of chunk(rows, ROWS_PER_INSERT)) {
-    await finish(trx.insertInto(table).values(part)).execute();
+/**
+ * Inserts `rowOf(item, index)` for each item, and `finish` adds any further clauses. Every row must
+ * have the same columns in the same order, none of them undefined: compiling a statement costs more
+ * than running it, so one serves every part of its size.
+ */
+export async function insertAll(trx, table, items, { rowOf, finish = (insert) => insert }) {
+  const statements = {};
+  let index = 0;
+  for (const part of chunk(items, ROWS_PER_INSERT)) {
+    const rows = part.map((item) => rowOf(item, index++));
+    statements[rows.length] ??= finish(trx.insertInto(table).values(rows)).compile().sql;
+    const values = [].concat(...rows.map(Object.values));
+    await trx.executeQuery(CompiledQuery.raw(statements[rows.length], values));
   }
 }
 
@@ -54,8 +64,16 @@ export const replacing = (key, columns) => (insert) =>
       ),
   );
 
-export const putRows = (trx, rows) =>
-  insertAll(trx, 'records', rows, replacing(['id'], CHANGEABLE));
+/** Stores a desk's entries, which take the next positions in their order. */
+export async function putRecords(trx, entries, shiftOf) {
+  const last = await lastPosition(trx, 'records');
+  const placed = entries.map((entry, index) => ({ entry, position: last + 1 + index }));
+  const rowOf = ({ entry, position }) => recordRow(entry, shiftOf(entry), position);
+  // An invoice is stored only once, and a plain insert is the quicker.
+  const [invoices, others] = partition(placed, ({ entry }) => entry.entity === 'invoices');
+  await insertAll(trx, 'records', invoices, { rowOf });
+  await insertAll(trx, 'records', others, { rowOf, finish: replacing(['id'], CHANGEABLE) });
+}
 
 /** Runs a query for the rows whose `column` is among `values`, however many those are. */
 export async function whereAmong(query, column, values) {
