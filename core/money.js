@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { remembering } from './remember.js';
 
 export const LITRE_PLACES = 3;
 export const PRICE_PLACES = 3;
@@ -8,11 +9,15 @@ export const RATE_PLACES = 6;
 const Decimal = Big();
 Decimal.RM = Decimal.roundHalfUp;
 
+// Reading a figure costs more than calculating with it, and prices, rates and totals recur.
+const read = remembering((figure) => new Decimal(figure));
+
 /** An exact value to calculate with. Records hold the strings that `fixed` makes. */
-export const decimal = (value) => (value instanceof Decimal ? value : new Decimal(value));
+export const decimal = (value) => (value instanceof Decimal ? value : read(value));
 
 export const ZERO = decimal(0);
 
+const NOT_ZERO = /^-?[0.]*[1-9]/;
 const WRITTEN_OUT = /^(?!-[0.]*$)-?(?:0|[1-9]\d*)\.\d+$/;
 
 // Most figures come from records and have their places already, which is cheap to see.
@@ -25,29 +30,41 @@ export const fixed = (value, places) =>
 
 export const litres = (value) => fixed(value, LITRE_PLACES);
 
-export const multiply = (a, b, places) => fixed(decimal(a).times(b), places);
+// The rate of a base currency, in which most is paid.
+const AT_PAR = fixed(1, RATE_PLACES);
+
+export const multiply = (a, b, places) =>
+  fixed(b === AT_PAR ? a : decimal(a).times(decimal(b)), places);
 
 /** Rounds once, at `places`, where dividing and then rounding would round twice. */
 export function divide(dividend, divisor, places) {
   Decimal.DP = places;
-  return fixed(new Decimal(dividend).div(divisor), places);
+  return fixed(decimal(dividend).div(decimal(divisor)), places);
 }
 
-export const negate = (value, places) => fixed(decimal(value).neg(), places);
+export const isZero = (value) =>
+  !(typeof value === 'string' && NOT_ZERO.test(value)) && decimal(value).eq(ZERO);
+
+export function negate(value, places) {
+  const text = fixed(value, places);
+  if (text.startsWith('-')) return text.slice(1);
+  return isZero(text) ? text : `-${text}`;
+}
 
 export function sum(items, valueOf = (item) => item) {
-  let total = ZERO;
-  for (const item of items) total = total.plus(valueOf(item));
-  return total;
+  let total;
+  for (const item of items) {
+    const value = decimal(valueOf(item));
+    total = total ? total.plus(value) : value;
+  }
+  return total ?? ZERO;
 }
 
 export const least = (a, b) => decimal(decimal(a).lte(b) ? a : b);
 
 export const greatest = (a, b) => decimal(decimal(a).gte(b) ? a : b);
 
-export const isZero = (value) => decimal(value).eq(ZERO);
-
-export const minorUnit = (places) => decimal(`1e-${places}`);
+export const minorUnit = remembering((places) => decimal(`1e-${places}`));
 
 /** Without trailing zeros, as a person would type it. */
 export const plain = (value) => decimal(value).toFixed();

@@ -1,4 +1,4 @@
-import { decimal, fixed, greatest, LITRE_PLACES, multiply, negate, sum } from '../money.js';
+import { decimal, fixed, greatest, isZero, LITRE_PLACES, multiply, negate, sum } from '../money.js';
 import { isSold } from '../records/sheet.js';
 import { hasMoved, intoDrawer } from '../settlement/cash.js';
 import { mergeLines, reversed } from './lines.js';
@@ -30,11 +30,8 @@ const saleLines = (sale, places) => [
 ];
 
 function balancedBy(job, lines, places) {
-  const amount = negate(
-    sum(lines, (line) => line.amount),
-    places,
-  );
-  return mergeLines([...lines, { job, amount }]);
+  const left = sum(lines, (line) => line.amount);
+  return mergeLines(isZero(left) ? lines : [...lines, { job, amount: negate(left, places) }]);
 }
 
 export function invoiceLines(invoice, { master, shift }) {

@@ -23,17 +23,19 @@ function mapMeasures(line, valueOf) {
 
 export const reversed = (line) => mapMeasures(line, (value) => value.neg());
 
+const ofOneAccount = (a, b) => DIMENSIONS.every((dimension) => a[dimension] === b[dimension]);
+
+const movesAnything = (line) => MEASURES.some((measure) => !isZero(line[measure] ?? 0));
+
 /** Adds up the lines of each account, and leaves out those that come to nothing. */
 export function mergeLines(lines) {
-  const merged = new Map();
+  const merged = [];
   for (const line of lines) {
-    const key = DIMENSIONS.map((dimension) => line[dimension]).join('\n');
-    const earlier = merged.get(key);
-    merged.set(key, earlier ? mapMeasures(line, (value, name) => value.plus(earlier[name])) : line);
+    const index = merged.findIndex((other) => ofOneAccount(other, line));
+    if (index < 0) merged.push(line);
+    else merged[index] = mapMeasures(line, (value, name) => value.plus(merged[index][name]));
   }
-  return [...merged.values()].filter((line) =>
-    measuresIn(line).some((name) => !isZero(line[name])),
-  );
+  return merged.filter(movesAnything);
 }
 
 /** The entry that brings what is `posted` for a source to what is `due`. Empty if they agree. */

@@ -9,6 +9,7 @@ export const MAX_CODE_LENGTH = 64;
 const MAX_EDITS = 200;
 
 const DECIMAL = new RegExp(`^-?\\d{1,${MAX_WHOLE_DIGITS}}(\\.\\d{1,20})?$`);
+const ENDS_AS_TIMESTAMP = /\.\d{3}Z$/;
 
 /** A decimal as text. Money gets its places from its currency, when its record is checked. */
 export const amount = z
@@ -30,7 +31,7 @@ export const taxRate = unsigned
   .transform(plain)
   .refine((text) => decimal(text).lt(1), 'expected a fraction such as 0.15');
 
-export const uuid = z.guid().toLowerCase();
+export const uuid = z.guid('expected a uuid').toLowerCase();
 export const code = z
   .string()
   .min(1)
@@ -39,8 +40,10 @@ export const code = z
 export const name = z.string().min(1).max(200);
 export const names = z.object({ en: name, ar: name });
 export const note = z.string().max(MAX_NOTE_LENGTH);
-export const date = z.iso.date();
-export const instant = z.iso.datetime({ offset: true }).transform(timestamp);
+export const date = z.iso.date('expected a date such as 2027-01-05');
+export const instant = z.iso
+  .datetime({ offset: true, error: 'expected a time such as 2027-01-05T06:00:00+03:00' })
+  .transform((text) => (ENDS_AS_TIMESTAMP.test(text) ? text : timestamp(text)));
 
 /** Who changed a record, when and why, with the values that the change replaced. */
 const edit = z.object({

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import { fail } from '../errors.js';
-import { decimal, fixed, multiply, sum } from '../money.js';
+import { decimal, fixed, multiply, sum, ZERO } from '../money.js';
 import { lineIdOf } from '../records/ids.js';
 import { checkCompanyRow, checkEmployee, checkMeter, checkRate } from '../shifts/checks.js';
 import { invoiceNames, reversalOf } from './invoice.js';
@@ -20,7 +20,7 @@ function checkFigures(invoice, places) {
   if (field && wrongIn(priceByAmount(given.total, invoice, places))) {
     fail('wrongFigure', { field, given: given[field], expected: byQty[field] });
   }
-  if (!invoice.reversesId && (decimal(given.qty).lte(0) || decimal(given.total).lte(0))) {
+  if (!invoice.reversesId && (decimal(given.qty).lte(ZERO) || decimal(given.total).lte(ZERO))) {
     fail('saleTooSmall');
   }
   return given;
@@ -45,7 +45,7 @@ function checkPayment(payment, base, context) {
 function checkPaymentsAddUp({ payments, total, customerId, reversesId }, base) {
   if (payments.length === 0) fail('paymentRequired');
   const paid = sum(payments, (payment) => payment.baseAmount);
-  if (!withinTolerance(paid.minus(total), base.decimals)) {
+  if (!withinTolerance(paid.minus(decimal(total)), base.decimals)) {
     fail('paymentsDoNotAddUp', { paid: fixed(paid, base.decimals), total });
   }
   if (!customerId && payments.some(({ kind }) => kind === 'credit')) fail('customerRequired');

@@ -1,4 +1,5 @@
 import { decimal, divide, fixed, LITRE_PLACES, litres, multiply } from '../money.js';
+import { remembering } from '../remember.js';
 
 // A tariff is `{ unitPrice, taxRate, priceInclTax }`. Readings and invoices each carry theirs.
 
@@ -8,29 +9,29 @@ export const tariffOf = ({ unitPrice, taxRate, priceInclTax }) => ({
   priceInclTax,
 });
 
-const grossFactor = (taxRate) => decimal(taxRate).plus(1);
+const grossFactor = remembering((taxRate) => decimal(taxRate).plus(1));
 
-const figures = (qty, net, total, places) => ({
-  qty: litres(qty),
-  net,
-  tax: fixed(decimal(total).minus(net), places),
-  total,
-});
+const figures = (qty, net, total, places) =>
+  Object.freeze({ qty: litres(qty), net, tax: fixed(decimal(total).minus(net), places), total });
+
+// A sale is priced as it is packed or unpacked, and again as it is checked.
+const saleKeyOf = (typed, { unitPrice, taxRate, priceInclTax }, places) =>
+  `${typed} ${unitPrice} ${taxRate} ${Boolean(priceInclTax)} ${places}`;
 
 export const netOf = (total, taxRate, places) => divide(total, grossFactor(taxRate), places);
 
 /** `{ qty, net, tax, total }` for so many litres. */
-export function priceByQty(qty, { unitPrice, taxRate, priceInclTax }, places) {
+export const priceByQty = remembering((qty, { unitPrice, taxRate, priceInclTax }, places) => {
   const value = multiply(qty, unitPrice, places);
   return priceInclTax
     ? figures(qty, netOf(value, taxRate, places), value, places)
     : figures(qty, value, multiply(value, grossFactor(taxRate), places), places);
-}
+}, saleKeyOf);
 
 /** The same for what the customer pays. That amount is kept, and the litres follow from it. */
-export function priceByAmount(amount, { unitPrice, taxRate, priceInclTax }, places) {
+export const priceByAmount = remembering((amount, { unitPrice, taxRate, priceInclTax }, places) => {
   const total = fixed(amount, places);
   const grossPrice = priceInclTax ? unitPrice : grossFactor(taxRate).times(unitPrice);
   const qty = divide(total, grossPrice, LITRE_PLACES);
   return figures(qty, netOf(total, taxRate, places), total, places);
-}
+}, saleKeyOf);

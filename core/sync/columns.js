@@ -8,9 +8,12 @@ const plain = { pack: (values) => values, unpack: (values) => values };
 const uuids = {
   pack: (ids) => ids.join('').replaceAll('-', ''),
   unpack: (hex, count) =>
-    Array.from({ length: count }, (_, index) =>
-      hex.slice(index * 32, index * 32 + 32).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-'),
-    ),
+    Array.from({ length: count }, (_, index) => {
+      const digits = (from, to) => hex.slice(index * 32 + from, index * 32 + to);
+      return [digits(0, 8), digits(8, 12), digits(12, 16), digits(16, 20), digits(20, 32)].join(
+        '-',
+      );
+    }),
 };
 
 const steps = {
@@ -49,8 +52,12 @@ export const packRows = (rows) =>
   mapValues(COLUMNS, ({ pack }, name) => pack(rows.map((row) => row[name])));
 
 export function unpackRows(packed, count) {
-  const columns = mapValues(COLUMNS, ({ unpack }, name) => unpack(packed[name], count));
-  return Array.from({ length: count }, (_, index) => mapValues(columns, (column) => column[index]));
+  const rows = Array.from({ length: count }, () => ({}));
+  for (const [name, { unpack }] of Object.entries(COLUMNS)) {
+    const column = unpack(packed[name], count);
+    rows.forEach((row, index) => (row[name] = column[index]));
+  }
+  return rows;
 }
 
 /** How many characters the dictionaries stand for, once every row has its own copy. */
