@@ -177,3 +177,27 @@ test('a phone that got the second shift by file joins it too, doubling nothing',
     ['closing', 'e2 1120–1150', 3],
   ]);
 });
+
+test('a join ends no reading at a closing from before its opening', async (t) => {
+  const forecourt = await openForecourt(t);
+  const [first, second] = [
+    await forecourt.phone('supervisor'),
+    await forecourt.phone('supervisor2'),
+  ];
+  second.goOffline();
+  const shift = await openAt(first);
+  await closeAt(second, await openAt(second), '1100');
+  await forecourt.settle();
+  await second.goOnline();
+  second.goOffline();
+  await handOverAt(second, shift, '1500');
+  await closeAt(first, shift, '1550');
+  await forecourt.settle();
+  await second.goOnline();
+
+  await second.fix('joinShift');
+  assert.deepEqual(
+    second.store.sheet(shift.id).readings.map(({ closing }) => closing),
+    ['1500.000', undefined],
+  );
+});

@@ -73,6 +73,9 @@ function planPrelude(meters) {
   return { place: 'first', added: lines.flat(), revised };
 }
 
+const isHostAhead = ({ own, tip, mark }) =>
+  tip && !isRunning(own.at(-1)) && isPast(mark, own.at(-1).closing, tip);
+
 /** They ran side by side: the last host takes the readings that the second took beyond its own. */
 function planOverlap(meters) {
   const plan = { place: 'last', added: [], ended: [] };
@@ -82,7 +85,7 @@ function planOverlap(meters) {
     if (!tip || !isRunning(tip)) {
       const closed = beyond.filter((reading) => !isRunning(reading));
       plan.added.push(...lineAfter(tip, closed, meter, 'handover'));
-    } else if (!isRunning(ending)) {
+    } else if (!isRunning(ending) && (beyond.length > 0 || !isHostAhead(meter))) {
       const closing = pick(ending, ['closing', 'closedAt', 'closingReason']);
       const ended = endingAfterStart({ ...tip, ...closing });
       plan.ended.push(ended);
@@ -100,9 +103,6 @@ function fitsInFront({ own, claimed: [first] }) {
   if (!first || closing === undefined || first.opening !== own[0].opening) return false;
   return isRunning(first) || covers(first, closing) || first.closing === closing;
 }
-
-const isHostAhead = ({ own, tip, mark }) =>
-  tip && !isRunning(own.at(-1)) && isPast(mark, own.at(-1).closing, tip);
 
 /**
  * The second shift keeps only the litres that no host claims. Their `place` is the `first` or the
