@@ -23,6 +23,12 @@ function reversesRefusedSale({ entity, entityId }, store) {
   return store.queueItem(queueIdOf('invoices', reversesId))?.status === 'refused';
 }
 
+// Cut to fit another shift's closing that then lost its conflict, it would leave litres unread.
+function followsDispute({ shiftId, lastError }, store) {
+  const other = store.queueItem(queueIdOf('readings', lastError.params.readingId));
+  return other?.status === 'conflict' && other.shiftId !== shiftId;
+}
+
 const inOwnName = ({ user }, item) => ({ ...pendingAgain(item), authorId: user.id });
 
 const itemsOfShift = ({ store }, { shiftId }) =>
@@ -51,7 +57,7 @@ const FIXES = {
     apply: postInOpenYear,
   },
   trimReading: {
-    fits: (item) => refusedFor(item, 'readingsOverlap'),
+    fits: (item, store) => refusedFor(item, 'readingsOverlap') && !followsDispute(item, store),
     apply: trimReading,
   },
   renumber: { fits: hasTakenNumber, apply: renumber },

@@ -133,3 +133,15 @@ test('an admin posts a closed year’s records on the first open date', async (t
     ['2028-01-01'],
   );
 });
+
+test('a reading is not cut to fit a closing that is itself in dispute', async (t) => {
+  const work = async (phone, shift, own) => {
+    if (own.goesOn) await handOverAt(phone, shift, own.closing);
+    await closeAndGoOn(phone, shift, own);
+  };
+  const closings = [{ closing: '1190' }, { closing: '1070', goesOn: true }];
+  const { mine, choose } = await bothOffline(t, closings, work);
+  assert.ok(mine.store.queue().some(({ lastError }) => lastError.code === 'readingsOverlap'));
+  await assert.rejects(mine.fix('trimReading'), { code: 'fixNotOffered' });
+  assert.equal(spans(await choose('keepMine')).at(-1), '1070.000–');
+});
