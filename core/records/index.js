@@ -47,6 +47,12 @@ export function withoutBlanks(value, depth = 0) {
   return kept;
 }
 
+/** A record with these fields. One that has them already stays itself, and so is quick to compare. */
+export function withFields(record, fields) {
+  for (const key in fields) if (record[key] !== fields[key]) return { ...record, ...fields };
+  return record;
+}
+
 /** Checks a value against a schema, and refuses it by naming the first field that is wrong. */
 export function parseWith(schema, body) {
   const { data, error } = schema.safeParse(hasBlanks(body) ? withoutBlanks(body) : body);

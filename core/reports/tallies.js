@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
-import { fixed, ZERO } from '../money.js';
+import { decimal, fixed, ZERO } from '../money.js';
 import { addsAcrossRows, placesOf, unitOf } from './fields.js';
 
 // A tally takes facts one at a time and gives rows. Its rows are facts again, which is how
@@ -24,7 +24,7 @@ export function groupTally({ by, sums, carry, order = by }, context) {
       const group = groups.get(key);
       Object.assign(group.row, carry?.(group.row, fact));
       for (const field of sums) {
-        if (fact[field]) group.sums[field] = (group.sums[field] ?? ZERO).plus(fact[field]);
+        if (fact[field]) group.sums[field] = decimal(fact[field]).plus(group.sums[field] ?? ZERO);
       }
     },
     rows: () =>

@@ -3,6 +3,7 @@ import pick from 'lodash/pick.js';
 import { fail } from '../errors.js';
 import { decimal, fixed, multiply, sum, ZERO } from '../money.js';
 import { lineIdOf } from '../records/ids.js';
+import { withFields } from '../records/index.js';
 import { checkCompanyRow, checkEmployee, checkMeter, checkRate } from '../shifts/checks.js';
 import { invoiceNames, reversalOf } from './invoice.js';
 import { isChange, withinTolerance } from './payments.js';
@@ -35,11 +36,19 @@ function checkPayment(payment, base, context) {
   if (fixed(payment.baseAmount, base.decimals) !== baseAmount) {
     fail('wrongFigure', { field: 'baseAmount', given: payment.baseAmount, expected: baseAmount });
   }
-  if (kind !== 'coupon') return { ...payment, kind, amount, baseAmount };
+  if (kind !== 'coupon') return withFields(payment, { kind, amount, baseAmount });
 
   const faceValue = fixed(payment.faceValue ?? baseAmount, base.decimals);
   if (decimal(faceValue).abs().lt(decimal(baseAmount).abs())) fail('couponOverdrawn');
-  return { ...payment, kind, amount, baseAmount, faceValue };
+  return withFields(payment, { kind, amount, baseAmount, faceValue });
+}
+
+function checkPayments({ id: invoiceId, payments }, base, context) {
+  const checked = payments.map((payment, index) => {
+    const id = payment.id ?? lineIdOf(invoiceId, index);
+    return withFields(checkPayment(payment, base, context), { id, invoiceId });
+  });
+  return checked.every((payment, index) => payment === payments[index]) ? payments : checked;
 }
 
 function checkPaymentsAddUp({ payments, total, customerId, reversesId }, base) {
@@ -89,16 +98,14 @@ export function checkInvoice(body, context) {
   const earlier = stored ?? original;
   const product = master.productOf(body.meterId);
 
-  const invoice = { ...body };
-  invoice.productId ??= earlier?.productId ?? product.id;
-  invoice.taxRate ??= earlier?.taxRate ?? product.taxRate;
-  invoice.names ??= earlier?.names ?? invoiceNames(master, shift, invoice);
-  Object.assign(invoice, checkFigures(invoice, base.decimals));
-  invoice.payments = body.payments.map((payment, index) => ({
-    id: lineIdOf(body.id, index),
-    ...checkPayment(payment, base, context),
-    invoiceId: body.id,
-  }));
+  const productId = body.productId ?? earlier?.productId ?? product.id;
+  const sale = withFields(body, {
+    productId,
+    taxRate: body.taxRate ?? earlier?.taxRate ?? product.taxRate,
+    names: body.names ?? earlier?.names ?? invoiceNames(master, shift, { ...body, productId }),
+  });
+  const priced = withFields(sale, checkFigures(sale, base.decimals));
+  const invoice = withFields(priced, { payments: checkPayments(body, base, context) });
   checkPaymentsAddUp(invoice, base);
   if (invoice.reversesId) checkReversal(invoice, context);
   return invoice;

@@ -14,11 +14,11 @@ const grossFactor = remembering((taxRate) => decimal(taxRate).plus(1));
 const figures = (qty, net, total, places) =>
   Object.freeze({ qty: litres(qty), net, tax: fixed(decimal(total).minus(net), places), total });
 
-// A sale is priced as it is packed or unpacked, and again as it is checked.
+// Round amounts recur, and a sale is priced as it is unpacked and again as it is checked.
 const saleKeyOf = (typed, { unitPrice, taxRate, priceInclTax }, places) =>
   `${typed} ${unitPrice} ${taxRate} ${Boolean(priceInclTax)} ${places}`;
 
-export const netOf = (total, taxRate, places) => divide(total, grossFactor(taxRate), places);
+const netOf = (total, taxRate, places) => divide(total, grossFactor(taxRate), places);
 
 /** `{ qty, net, tax, total }` for so many litres. */
 export const priceByQty = remembering((qty, { unitPrice, taxRate, priceInclTax }, places) => {

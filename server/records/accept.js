@@ -1,10 +1,9 @@
 import { hash } from 'node:crypto';
-import isEqual from 'fast-deep-equal';
+import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
-import union from 'lodash/union.js';
 import { checkField, fail } from '#core/errors.js';
-import { shiftIdOf } from '#core/records/index.js';
-import { asOfRevision, reconcile, sameContent } from '#core/records/revisions.js';
+import { shiftIdOf, withFields } from '#core/records/index.js';
+import { asOfRevision, differingFields, reconcile, sameContent } from '#core/records/revisions.js';
 import { dutyToWrite, may, mayWrite, requireDuty } from '#core/roles.js';
 import { requireOpenYear } from '#core/shifts/calendar.js';
 import { mayPostOn } from '../journal/dates.js';
@@ -48,9 +47,7 @@ function meetStoredInvoice(context) {
 /** A revision that does not say what it replaced is given that history here. */
 function withHistory(record, { entity, stored, stamp }) {
   if (!stored || entity === 'signOffs' || asOfRevision(record, stored.revision)) return record;
-  const changed = union(Object.keys(stored), Object.keys(record)).filter(
-    (field) => !sameContent(pick(stored, field), pick(record, field)),
-  );
+  const changed = differingFields(stored, record);
   const edit = {
     ...pick(record, 'revision', 'reason'),
     ...stamp,
@@ -64,8 +61,7 @@ function withHistory(record, { entity, stored, stamp }) {
 function withServerFields(record, { stored, user }) {
   const claimed = may(user, 'supervise') ? record.authorId : undefined;
   const authorId = stored?.authorId ?? claimed ?? user.id;
-  const signed = record.authorId === authorId ? record : { ...record, authorId };
-  return flagged(signed, stored?.flags ?? []);
+  return flagged(withFields(record, { authorId }), stored?.flags ?? []);
 }
 
 function meet(context) {
