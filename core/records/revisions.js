@@ -16,10 +16,12 @@ const NOT_CONTENT = [
   'printedCount',
 ];
 
+export const CLOSING_FIELDS = ['closing', 'closedAt', 'closingReason'];
+
 // A step forward needs no revision: a closing added to a reading, a shift closed.
 const STEPS = {
   readings: {
-    fields: ['closing', 'closedAt', 'closingReason'],
+    fields: CLOSING_FIELDS,
     // Some clients stamp a reading anew when they add its closing. The first stamp stands.
     restamped: ['recordedAt'],
     progress: (reading) => (reading.closing === undefined ? 0 : 1),

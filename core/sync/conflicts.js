@@ -1,11 +1,23 @@
+import difference from 'lodash/difference.js';
+import differenceWith from 'lodash/differenceWith.js';
 import find from 'lodash/find.js';
+import flatMap from 'lodash/flatMap.js';
+import isEqual from 'lodash/isEqual.js';
+import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import unionBy from 'lodash/unionBy.js';
 import { putAndQueue, revisedRecord } from '../phone/phone.js';
 import { carryIntoLater } from '../phone/readings.js';
 import { recountSignOff } from '../phone/signOff.js';
-import { differingFields, reconcile } from '../records/revisions.js';
+import {
+  asOfRevision,
+  CLOSING_FIELDS,
+  differingFields,
+  reconcile,
+  sameContent,
+} from '../records/revisions.js';
 import { isRunning, stretchesOf } from '../shifts/meters.js';
-import { isPast } from './dial.js';
+import { holdsTest, isPast } from './dial.js';
 import { replaceCopy } from './merge.js';
 import { needsFix, queueIdOf } from './queue.js';
 
@@ -51,8 +63,23 @@ const choosing = (choose) => async (phone, work, item) => {
   }
 };
 
+/** What only the other phone changed in a reading, such as its test litres, is not in dispute. */
+function withTheirEdits(mine, theirs) {
+  const ownEdits = differenceWith(mine.edits, theirs.edits ?? [], isEqual);
+  const changedIn = (edits) => flatMap(edits, 'changed');
+  const undisputed = difference(changedIn(theirs.edits), changedIn(ownEdits), CLOSING_FIELDS);
+  const merged = { ...omit(mine, undisputed), ...pick(theirs, undisputed) };
+  const runsBackwards = !isRunning(merged) && isPast(merged.opening, merged.closing, merged);
+  const beganAlike = sameContent(
+    pick(asOfRevision(theirs, 1), undisputed),
+    pick(asOfRevision(mine, 1), undisputed),
+  );
+  return beganAlike && !runsBackwards && holdsTest(merged, merged.testQty ?? 0) ? merged : mine;
+}
+
 /** This phone's content becomes the next revision of the server's copy, which keeps its history. */
-export const keepMine = choosing((phone, tx, { entity, theirs }, mine) => {
+export const keepMine = choosing((phone, tx, { entity, theirs }, own) => {
+  const mine = entity === 'readings' ? withTheirEdits(own, theirs) : own;
   const changes = differingFields(theirs, mine).map((field) => [field, mine[field]]);
   const revised = revisedRecord(phone, theirs, Object.fromEntries(changes), KEPT_MINE);
   const kept = putAndQueue(phone, tx, entity, reconcile(entity, theirs, revised).record);

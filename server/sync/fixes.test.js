@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { reverseInvoice } from '#core/phone/corrections.js';
 import { settle } from '#core/settlement/testing/counts.js';
+import { addTestLitres } from '#core/phone/readings.js';
 import { applyFix, fixesFor } from '#core/sync/fixes.js';
 import { needsFix } from '#core/sync/queue.js';
 import { closeAt, handOverAt, openAt, sell } from '#core/testing/phone.js';
@@ -58,6 +59,16 @@ test('two closings conflict, and keeping mine moves the next shift’s opening',
     });
   }
   assert.deepEqual(spans(await choose('keepMine')), ['1000.000–1120.000', '1120.000–']);
+});
+
+test('keeping my closing keeps the test litres that only the other phone knew of', async (t) => {
+  const { choose } = await bothOffline(t, ['20', undefined], async (phone, shift, qty) => {
+    const [{ id: readingId }] = phone.store.sheet(shift.id).readings;
+    if (qty) await addTestLitres(phone, shift.id, { readingId, qty });
+    await closeAt(phone, shift, qty ? '1100' : '1120');
+  });
+  const [{ readings }] = await choose('keepMine');
+  assert.deepEqual([readings[0].closing, readings[0].testQty], ['1120.000', '20.000']);
 });
 
 test('keeping theirs moves the opening that followed mine', async (t) => {
