@@ -1,4 +1,4 @@
-const KEPT_RESULTS = 10_000;
+const KEPT_RESULTS = 4000;
 
 /**
  * A pure function that keeps its recent results, which callers share and must not change.
