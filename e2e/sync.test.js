@@ -26,8 +26,8 @@ freshServerTest('refused invoices show their reason, and are fixed or resent', a
 
   await server.setSwitches();
   await phone.tap(t('home.reviewRefused'));
-  await phone.see(t('errors.demoRejects'), phone.group(/-0001$/));
-  await phone.tap(t('sync.links.fixInvoice'), phone.group(/-0001$/));
+  await phone.see(t('errors.demoRejects'), phone.group(/-0001\b/));
+  await phone.tap(t('sync.links.fixInvoice'), phone.group(/-0001\b/));
   await typeSale(phone, { qty: '30', payments: [{ amount: '69.90' }] });
   await phone.tap(t('common.save'));
   const [fixed] = await seeOnServer(server, ['69.90']);
