@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { simulate } from './simulate.js';
 
-for (const seed of [1, 2, 3, 4, 5, 6]) {
+// The high seeds reach rare joins: onto a stale idle shift, twice over, and before its readings.
+for (const seed of [1, 2, 3, 4, 795, 817, 847]) {
   test(`seed ${seed} loses no sale, and counts no sale or litre twice`, async () => {
     const sheets = await simulate(seed);
     assert.ok(sheets.some(({ invoices, settlements }) => invoices.length && settlements.length));

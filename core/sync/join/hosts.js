@@ -1,13 +1,17 @@
 import { isOpen } from '../../records/sheet.js';
-import { stretchesOf } from '../../shifts/meters.js';
+import { directionOf, stretchesOf } from '../../shifts/meters.js';
 import { inShiftOrder } from '../outbox.js';
 import { needsFix, queueIdOf } from '../queue.js';
 
-const startsWhereItEnded = (next, sheet) =>
-  next.readings.some(({ meterId }) => {
-    const last = stretchesOf(sheet.readings, meterId).at(-1);
-    return last && last.closing === stretchesOf(next.readings, meterId)[0].opening;
+/** Some meter opens at the sheet's closing, and none opens behind it. */
+function startsWhereItEnded(next, sheet) {
+  const steps = next.readings.flatMap(({ meterId }) => {
+    const { closing, maxReading } = stretchesOf(sheet.readings, meterId).at(-1) ?? {};
+    const [{ opening }] = stretchesOf(next.readings, meterId);
+    return closing ? directionOf(closing, opening, maxReading) : [];
   });
+  return Math.min(...steps) === 0;
+}
 
 /** The sheets that a second shift can be joined to: the first one, and each that followed it. */
 export async function hostsFor(store, second, firstId) {

@@ -13,9 +13,11 @@ import { joinReadings, relinkFollowers } from './readings.js';
 
 function sequelTo(phone, last, { revision, baseRevision, edits, ...second }, readings) {
   const openings = uniqBy(readings, 'meterId').map(({ meterId, opening }) => [meterId, opening]);
+  // Another phone's sequel may have come and gone while this one was still selling in the second.
+  const hadSequel = phone.store.get('shifts', joinedIdOf(second.id));
   return newRecord(phone, {
     ...second,
-    id: joinedIdOf(second.id),
+    id: hadSequel ? joinedIdOf(second.id, last.id) : joinedIdOf(second.id),
     previousShiftId: last.id,
     openings: Object.fromEntries(openings),
   });

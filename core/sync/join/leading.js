@@ -24,11 +24,19 @@ function leadUpTo(first, own) {
   });
 }
 
+/** A host's first reading can be waiting for one of the second's, but its shift has the opening. */
+function awaitedFirst({ shift }, second, [reading]) {
+  const opening = shift.openings?.[reading.meterId];
+  const isNext = [second.shift.id, second.shift.previousShiftId].includes(shift.previousShiftId);
+  if (!opening || !isNext) return undefined;
+  return { ...reading, opening, shiftId: shift.id, recordedAt: shift.openedAt };
+}
+
 /** Readings for the litres that only the second shift has, because the host opened further on. */
 export const leadingReadings = (second, host) =>
   uniq(second.readings.map(({ meterId }) => meterId)).flatMap((meterId) => {
     const own = stretchesOf(second.readings, meterId);
-    const [first] = stretchesOf(host.readings, meterId);
+    const [first = awaitedFirst(host, second, own)] = stretchesOf(host.readings, meterId);
     // A host that follows any other reading has a third shift's litres in front of it.
     const isNext = [own[0].previousId, ...own.map(({ id }) => id)].includes(first?.previousId);
     return first && isNext ? leadUpTo(first, own) : [];
