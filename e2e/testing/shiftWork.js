@@ -1,6 +1,6 @@
 import { nameOf } from '#core/master.js';
 
-export const METERS = ['1A', '1B', '1C', '2A', '2B', '2C'];
+const METERS = ['1A', '1B', '1C', '2A', '2B', '2C'];
 
 /** The label of a field that stands once a meter. */
 export const onMeter = (phone, key, meter) => `${phone.t(key)} ${phone.locale.code(meter)}`;
