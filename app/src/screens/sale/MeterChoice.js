@@ -46,6 +46,7 @@ export function MeterChoice({ sale, sheet, focus }) {
           <Tile
             key={reading.meterId}
             compact
+            large
             title={names.meter(reading.meterId)}
             label={names.nozzle(reading)}
             subtitle={names.product(reading.productId)}
