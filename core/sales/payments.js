@@ -102,10 +102,9 @@ export function fillLines(lines, total, context) {
   const filled = [...lines];
   lines.forEach((line, index) => {
     if (line.amount !== undefined) return;
-    const { balance } = tender(filled, total, context);
     const currency = context.master.need('currencies', line.currencyId);
     const { kind } = context.master.need('paymentMethods', line.methodId);
-    const owed = lines.length === 1 ? total : balance;
+    const owed = lines.length === 1 ? total : tender(filled, total, context).balance;
     filled[index] = { ...line, amount: isZero(owed) ? '' : amountToCover(owed, currency, kind) };
   });
   return filled;

@@ -15,7 +15,7 @@ function linesIn(content, { name, generation }) {
   for (const text of splitLines(content)) {
     const line = decodeLine(text);
     endsTorn = line?.volume !== name || line.generation !== generation;
-    if (!endsTorn) lines.set(line.number, { ...line, text });
+    if (!endsTorn) lines.set(line.number, Object.assign(line, { text }));
   }
   return { lines, endsTorn };
 }
@@ -34,7 +34,7 @@ export function openShelf({ files, fileNames, log, setAside }) {
   }
 
   for (const fileName of fileNames) {
-    const [, name, generation] = FILE_NAME.exec(fileName) ?? [];
+    const { 1: name, 2: generation } = FILE_NAME.exec(fileName) ?? [];
     if (name) noteGeneration(name, Number(generation));
   }
   for (const line of log.logged) noteGeneration(line.volume, line.generation);

@@ -1,5 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createTestPhone } from '../testing/phone.js';
+import { putSheet, sampleHistory } from '../testing/history.js';
+import { splitLines } from './lines.js';
+import { openStore } from './store.js';
 import range from 'lodash/range.js';
 import { emptySheet } from '../records/sheet.js';
 import { contentsOf, createRig, shiftOf } from './testing/rig.js';
@@ -139,4 +143,18 @@ test('the log is also kept short on a phone that is restarted after every sale',
     await rig.sell('a');
   }
   assert.ok((await rig.disk.flushed.heads()).length <= 11);
+});
+
+test('a long index is rewritten in few lines, and keeps every shift', async () => {
+  const phone = await createTestPhone();
+  const history = [...sampleHistory({ shifts: 160, invoiceCount: 1 })];
+  for (const sheet of history) await putSheet(phone.store, sheet);
+  phone.disk.powerCut();
+
+  const store = await openStore({ ...phone.disk, now: phone.now });
+  assert.deepEqual(store.shifts(), history.map(({ shift }) => shift).reverse());
+  assert.deepEqual(store.damage(), []);
+  await store.commit((tx) => tx.put('shifts', history[0].shift));
+  const [file] = (await phone.disk.files.list()).filter((name) => name.startsWith('index.'));
+  assert.ok(splitLines(await phone.disk.files.read(file)).length <= 20);
 });

@@ -9,6 +9,8 @@ export const UNPROVEN = 'unproven';
 
 const SHIFT = 'shift-';
 const SMALL_FILE_LENGTH = 64_000;
+// Every start reads the index, and one long line reads faster than many short ones.
+const MOST_INDEX_LINES = 20;
 
 export const shiftVolume = (shiftId) => SHIFT + shiftId;
 
@@ -17,12 +19,14 @@ export const shiftIdIn = (name) => (name.startsWith(SHIFT) ? name.slice(SHIFT.le
 /** The master data is large and rarely changes, so it is not rewritten with the queue. */
 export const volumeOfValue = (key) => (key === 'master' ? MASTER : STATE);
 
-function applyTo(tables, changes) {
-  for (const [table, key, value] of changes) {
-    tables[table] ??= new Map();
-    if (value === undefined) tables[table].delete(key);
-    else tables[table].set(key, value);
-  }
+// With no iterators, which are slow in code that runs once at start, and on Hermes always.
+function applyTo({ tables, lists }, changes) {
+  changes.forEach(({ 0: table, 1: key, 2: value }) => {
+    const rows = (tables[table] ??= new Map());
+    if (value === undefined) rows.delete(key);
+    else rows.set(key, value);
+    lists[table] = undefined;
+  });
 }
 
 const changesMaking = (tables) =>
@@ -61,9 +65,10 @@ export class Volume {
     this.lists = {};
   }
 
-  /** Whether a third of the file would be rows that were since replaced or removed. */
+  /** Whether the file has too many lines, or a third of it would be rows replaced or removed. */
   isWastefulWith(changes, text) {
     if (this.length === 0 || this.characters + text.length < SMALL_FILE_LENGTH) return false;
+    if (this.name === INDEX && this.length >= MOST_INDEX_LINES) return true;
     let rows = Object.values(this.tables).reduce((count, table) => count + table.size, 0);
     for (const [table, key, value] of changes) {
       rows += Number(value !== undefined) - Number(this.get(table, key) !== undefined);
@@ -75,15 +80,14 @@ export class Volume {
   lineFor(changes) {
     const appended = this.line(this.generation, this.length + 1, changes);
     if (!this.isDamaged && !this.isWastefulWith(changes, appended.text)) return appended;
-    const tables = {};
-    applyTo(tables, changesMaking(this.tables));
-    applyTo(tables, changes);
-    return this.line(this.generation + 1, 1, changesMaking(tables));
+    const next = new Volume(this.name, this.generation + 1);
+    applyTo(next, [...changesMaking(this.tables), ...changes]);
+    return next.line(next.generation, 1, changesMaking(next.tables));
   }
 
   line(generation, number, changes) {
     const line = { volume: this.name, generation, number, changes };
-    return { ...line, text: encodeLine(line) };
+    return Object.assign(line, { text: encodeLine(line) });
   }
 
   /** Takes in a line that was written. `news` are those of its changes that the volume lacks. */
@@ -94,7 +98,6 @@ export class Volume {
     this.length = number;
     this.characters += text.length;
     this.changeCount += changes.length;
-    applyTo(this.tables, news);
-    for (const [table] of news) this.lists[table] = undefined;
+    applyTo(this, news);
   }
 }
