@@ -1,7 +1,8 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
-import { PASSWORD, startDemoServer } from '../../e2e/testing/demoServer.js';
+import { startDemoServer } from '../../e2e/testing/demoServer.js';
 import { known } from '../../e2e/testing/localeFiles.js';
+import { signingIn } from '../../e2e/testing/signingIn.js';
 import { createApp } from '../App';
 import { TRANSLATIONS } from '../src/locales';
 import { createLocale } from '../src/locales/createLocale';
@@ -57,24 +58,7 @@ const phone = {
 
   async setUp(server) {
     await phone.fill(t('setup.address'), server.url);
-    await phone.fill(t('setup.deviceName'), 'Forecourt phone');
-    await phone.fill(t('setup.adminUsername'), 'admin');
-    await phone.fill(t('signIn.password'), PASSWORD);
-    await phone.tap(t('setup.connect'));
-    await phone.at(t('signIn.title'));
-  },
-
-  async submitSignIn(username, password = PASSWORD) {
-    await phone.fill(t('signIn.username'), username);
-    await phone.fill(t('signIn.password'), password);
-    await phone.tap(t('signIn.submit'));
-  },
-
-  async signIn(username, context = []) {
-    await phone.submitSignIn(username);
-    for (const name of context) await phone.choose(name);
-    await phone.tap(t('common.continue'));
-    await find('button', t('home.switchContext'));
+    await linkPhone();
   },
 
   async offline() {
@@ -106,6 +90,9 @@ const phone = {
     render(<App />);
   },
 };
+
+const { setUp: linkPhone, ...signIns } = signingIn(phone, (name) => find('button', name));
+Object.assign(phone, signIns);
 
 /** Renders the real app and sets it up. With `as: username` it goes on to Home. */
 export async function launchApp(server, { as } = {}) {

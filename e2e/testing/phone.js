@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { PASSWORD } from './demoServer.js';
 import { known } from './localeFiles.js';
 import { SCREENSHOT_DIR } from './places.js';
+import { signingIn } from './signingIn.js';
 import { localeFor } from './strings.js';
 
 export const PATIENCE_MS = 45_000;
@@ -41,39 +41,6 @@ function finders(page) {
   };
 }
 
-function signingIn(phone) {
-  const t = (key) => phone.t(key);
-  return {
-    async setUp(deviceName = 'Forecourt phone') {
-      await phone.fill(t('setup.deviceName'), deviceName);
-      await phone.fill(t('setup.adminUsername'), 'admin');
-      await phone.fill(t('signIn.password'), PASSWORD);
-      await phone.tap(t('setup.connect'));
-      await phone.at(t('signIn.title'));
-    },
-
-    async submitSignIn(username, password = PASSWORD) {
-      await phone.fill(t('signIn.username'), username);
-      await phone.fill(t('signIn.password'), password);
-      await phone.tap(t('signIn.submit'));
-    },
-
-    /** Goes on to Home. `context` lists the tiles to choose on the way, by their names. */
-    async signIn(username, context = []) {
-      await phone.submitSignIn(username);
-      for (const name of context) await phone.choose(name);
-      await phone.tap(t('common.continue'));
-      await phone.find('button', t('home.switchContext')).waitFor();
-    },
-
-    async switchUser(username, context) {
-      await phone.home();
-      await phone.tap(t('home.switchUser'));
-      await phone.signIn(username, context);
-    },
-  };
-}
-
 function moving(phone) {
   const back = () => phone.find('button', phone.t('common.back'));
   const homeOnly = () => phone.find('button', phone.t('home.switchContext'));
@@ -85,6 +52,12 @@ function moving(phone) {
       if (await homeOnly().isVisible()) return;
       await phone.back();
       await phone.home();
+    },
+
+    async switchUser(username, context) {
+      await phone.home();
+      await phone.tap(phone.t('home.switchUser'));
+      await phone.signIn(username, context);
     },
 
     /** Opens one of Home's tiles, by its route's name. */
@@ -145,5 +118,6 @@ export async function openPhone(browser, url, { language = 'en', size = 'phone',
   };
   page.on('pageerror', (error) => phone.uncaught.push(error.stack));
   await page.goto(url);
-  return Object.assign(phone, signingIn(phone), moving(phone));
+  const seeButton = (name) => phone.find('button', name).waitFor();
+  return Object.assign(phone, signingIn(phone, seeButton), moving(phone));
 }
